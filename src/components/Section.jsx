@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../theme';
+import { Column } from './Column';
+import { SectionLabel } from './SectionLabel';
+
+/** A labelled group of a screen's content. */
+export function Section({ label, children, style }) {
+  return (
+    <Column style={[styles.section, style]}>
+      <SectionLabel>{label}</SectionLabel>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: spacing.sm },
+});
