@@ -1,0 +1,5 @@
+from django.apps import AppConfig
+
+
+class LawyersConfig(AppConfig):
+    name = "terazi.lawyers"
