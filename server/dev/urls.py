@@ -1,0 +1,10 @@
+from django.urls import include, path
+
+from config.urls import handler400, handler404
+
+__all__ = ["handler400", "handler404", "urlpatterns"]
+
+urlpatterns = [
+    path("", include("config.urls")),
+    path("", include("dev.gateway_urls")),
+]

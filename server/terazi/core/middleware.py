@@ -1,0 +1,51 @@
+import logging
+import time
+from collections.abc import Awaitable, Callable
+from uuid import uuid4
+
+from asgiref.sync import markcoroutinefunction
+from django.http import HttpRequest, HttpResponseBase
+from django.middleware.gzip import GZipMiddleware
+from django.utils.encoding import escape_uri_path
+
+from terazi.core.logging import current_request_id
+
+logger = logging.getLogger("terazi.access")
+
+
+class RequestMetadataMiddleware:
+    """Assigns the request id, writes the access log and reports the server's clock."""
+
+    async_capable = True
+    sync_capable = False
+
+    def __init__(self, get_response: Callable[[HttpRequest], Awaitable[HttpResponseBase]]) -> None:
+        self.get_response = get_response
+        markcoroutinefunction(self)
+
+    async def __call__(self, request: HttpRequest) -> HttpResponseBase:
+        request_id = uuid4().hex
+        current_request_id.set(request_id)
+        start_time = time.perf_counter()
+        response = await self.get_response(request)
+        response["X-Request-Id"] = request_id
+        response["X-Server-Time"] = round(time.time() * 1000)
+        logger.info(
+            "method=%s path=%s status=%d duration_ms=%.1f",
+            request.method,
+            escape_uri_path(request.path),
+            response.status_code,
+            (time.perf_counter() - start_time) * 1000,
+        )
+        return response
+
+
+class JsonGZipMiddleware(GZipMiddleware):
+    """Compresses JSON only: ciphertext and images are incompressible."""
+
+    def process_response(
+        self, request: HttpRequest, response: HttpResponseBase
+    ) -> HttpResponseBase:
+        if response.get("Content-Type") != "application/json":
+            return response
+        return super().process_response(request, response)
