@@ -1,0 +1,5 @@
+export const haptics = {
+  notifySuccess: async () => {},
+  notifyError: async () => {},
+  notifySelection: async () => {},
+};

@@ -1,0 +1,12 @@
+export const network = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine);
+    window.addEventListener('online', reportState);
+    window.addEventListener('offline', reportState);
+    reportState();
+    return () => {
+      window.removeEventListener('online', reportState);
+      window.removeEventListener('offline', reportState);
+    };
+  },
+};

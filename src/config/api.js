@@ -1,0 +1,2 @@
+/** Base URL of the Terazi server. Expo inlines the variable when it bundles. */
+export const API_URL = process.env.EXPO_PUBLIC_API_URL;

@@ -1,0 +1,2 @@
+/** Consultation type identifiers, in display order. */
+export const CONSULTATION_TYPES = ['video', 'voice', 'message'];

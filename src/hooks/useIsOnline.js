@@ -1,0 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+const subscribe = listener => onlineManager.subscribe(listener);
+const getSnapshot = () => onlineManager.isOnline();
+
+/** Whether the device has a network connection. */
+export function useIsOnline() {
+  return useSyncExternalStore(subscribe, getSnapshot);
+}

@@ -1,0 +1,36 @@
+import { appLock } from './appLock';
+import { calendar } from './calendar';
+import { callAudio } from './callAudio';
+import { DatePicker } from './DatePicker';
+import { documentPicker } from './documentPicker';
+import { files } from './files';
+import { haptics } from './haptics';
+import { imagePicker } from './imagePicker';
+import { localNotifications } from './localNotifications';
+import { network } from './network';
+import { passkeys } from './passkeys';
+import { PdfView } from './PdfView';
+import { QrScanner } from './QrScanner';
+import { secureStore } from './secureStore';
+import { webrtc } from './webrtc';
+import { WebView } from './WebView';
+
+/** Adapters for the modules that exist only on a phone. */
+export const nativePlatform = {
+  appLock,
+  calendar,
+  callAudio,
+  DatePicker,
+  documentPicker,
+  files,
+  haptics,
+  imagePicker,
+  localNotifications,
+  network,
+  passkeys,
+  PdfView,
+  QrScanner,
+  secureStore,
+  webrtc,
+  WebView,
+};

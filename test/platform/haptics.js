@@ -1,0 +1,7 @@
+export function createFakeHaptics() {
+  return {
+    notifySuccess: jest.fn(),
+    notifyError: jest.fn(),
+    notifySelection: jest.fn(),
+  };
+}

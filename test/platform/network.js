@@ -1,0 +1,3 @@
+export function createFakeNetwork() {
+  return { subscribe: () => () => {} };
+}
