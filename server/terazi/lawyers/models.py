@@ -6,6 +6,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from terazi.lawyers.choices import Area, LateCancellationPolicy, PhotoSize, VerificationStatus
 
@@ -109,6 +110,14 @@ class LawyerProfile(models.Model):
     @property
     def large_photo_url(self) -> str | None:
         return get_photo_url(self.photo_id, PhotoSize.LARGE)
+
+    def mark_submitted(self) -> None:
+        """Append a new version of the application to the verifiers' queue. Does not save."""
+        self.verification = VerificationStatus.SUBMITTED
+        self.submitted_at = timezone.now()
+        self.application_version += 1
+        self.reject_reason = ""
+        self.online = False
 
 
 class AvailabilityBlock(models.Model):

@@ -1,5 +1,11 @@
 from django.apps import AppConfig
 
+from terazi.verification.encrypted_storage import create_cipher
+
 
 class VerificationConfig(AppConfig):
     name = "terazi.verification"
+
+    def ready(self) -> None:
+        # An invalid key fails at start-up, not at the first upload.
+        create_cipher()

@@ -1,0 +1,77 @@
+from datetime import timedelta
+from typing import Any
+
+from django.core.management.base import BaseCommand
+from django.db import transaction
+from django.utils import timezone
+
+from dev.sample_data.accounts import create_lawyer_profile, create_user
+from dev.sample_data.lawyers import LAWYER_NAMES, generate_profile_fields
+from dev.sample_data.schedules import EXTENDED_HOURS
+from terazi.accounts.models import Role, User
+from terazi.lawyers.choices import Area, VerificationStatus
+
+CLIENT_NAMES = (
+    "Deniz Arslan", "Selin Yıldız", "Burak Çelik", "Ece Koç", "Mert Aydoğan",
+    "Defne Polat", "Arda Güler", "Naz Öztürk", "Efe Kurt", "Sude Şimşek",
+)  # fmt: skip
+
+
+class Command(BaseCommand):
+    help = "Load fictional accounts and lawyers. Does nothing if the database has any user."
+
+    @transaction.atomic
+    def handle(self, *args: Any, **options: Any) -> None:
+        if User.objects.exists():
+            return
+        create_clients()
+        create_main_lawyer()
+        create_directory_lawyers()
+        create_applicant()
+        create_user(email="verifier@example.com", role=Role.VERIFIER, full_name="Aylin Demir")
+        self.stdout.write(f"Loaded sample data: user_count={User.objects.count()}")
+
+
+def create_clients() -> list[User]:
+    emails = ["client@example.com", *(f"client{number}@example.com" for number in range(2, 11))]
+    return [
+        create_user(email=email, role=Role.CLIENT, full_name=full_name)
+        for email, full_name in zip(emails, CLIENT_NAMES, strict=True)
+    ]
+
+
+def create_main_lawyer() -> User:
+    user = create_user(email="lawyer@example.com", role=Role.LAWYER, full_name="Elif Karaca")
+    create_lawyer_profile(
+        user=user,
+        areas=[Area.TENANCY, Area.FAMILY],
+        city="İstanbul",
+        languages=["tr", "en"],
+        registry_no="90001",
+        admitted_year=2014,
+        video_fee_kurus=150_000,
+        voice_fee_kurus=120_000,
+        message_fee_kurus=80_000,
+        blocks=EXTENDED_HOURS,
+    )
+    return user
+
+
+def create_directory_lawyers() -> None:
+    for index, full_name in enumerate(LAWYER_NAMES):
+        email = f"lawyer{index + 2}@example.com"
+        user = create_user(email=email, role=Role.LAWYER, full_name=full_name)
+        create_lawyer_profile(user=user, **generate_profile_fields(index))
+
+
+def create_applicant() -> None:
+    create_lawyer_profile(
+        user=create_user(email="applicant@example.com", role=Role.LAWYER, full_name="Can Aydın"),
+        areas=[Area.TENANCY, Area.FAMILY],
+        city="İzmir",
+        languages=["tr"],
+        registry_no="90002",
+        admitted_year=2019,
+        verification=VerificationStatus.SUBMITTED,
+        submitted_at=timezone.now() - timedelta(hours=2),
+    )
