@@ -127,7 +127,9 @@ MAX_UPLOAD_BODY_SIZE_BYTES = 26 * 1024 * 1024
 MAX_JSON_DEPTH = 16
 RATE_LIMITS = {
     "sign_in": (300, timedelta(minutes=1)),
+    "password_attempts": (20, timedelta(minutes=15)),
     "codes": (60, timedelta(minutes=1)),
+    "codes_per_address": (10, timedelta(hours=1)),
     "bookings": (120, timedelta(minutes=1)),
     "uploads": (60, timedelta(minutes=1)),
     "socket_frames": (1200, timedelta(minutes=1)),
@@ -138,7 +140,10 @@ RATE_LIMITS = {
 AUTH_USER_MODEL = "accounts.User"
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
 AUTH_PASSWORD_VALIDATORS = [
-    {"NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator"},
+    {
+        "NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator",
+        "OPTIONS": {"user_attributes": ["email", "phone"]},
+    },
     {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
     {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
@@ -175,7 +180,11 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
-    "ENUM_NAME_OVERRIDES": {},
+    "ENUM_NAME_OVERRIDES": {
+        "RoleEnum": "terazi.accounts.models.Role",
+        "SignUpRoleEnum": "terazi.accounts.models.SIGN_UP_ROLES",
+        "LanguageEnum": "terazi.accounts.models.Language",
+    },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",
         "terazi.core.openapi.convert_names_to_camel_case",

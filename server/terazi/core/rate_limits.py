@@ -1,6 +1,7 @@
 """Fixed-window rate limits, counted in Redis so that all server processes share them."""
 
 import logging
+from contextlib import suppress
 from functools import cache
 from typing import TYPE_CHECKING
 
@@ -26,8 +27,7 @@ def enforce_rate_limit(*, scope: str, identifier: str) -> None:
     The call is allowed while Redis is unreachable, so that an outage does not stop the API.
     """
     max_count, window = settings.RATE_LIMITS[scope]
-    identifier_hash = salted_hmac(scope, identifier, algorithm="sha256").hexdigest()
-    key = f"{settings.REDIS_KEY_PREFIX}:rate-limit:{scope}:{identifier_hash}"
+    key = _get_counter_key(scope, identifier)
     try:
         pipeline = _get_redis_client(settings.REDIS_URL).pipeline()
         pipeline.set(key, 0, ex=window, nx=True)
@@ -39,6 +39,16 @@ def enforce_rate_limit(*, scope: str, identifier: str) -> None:
         return
     if count > max_count:
         raise Throttled(wait=remaining_seconds)
+
+
+def reset_rate_limit(*, scope: str, identifier: str) -> None:
+    with suppress(RedisError):
+        _get_redis_client(settings.REDIS_URL).delete(_get_counter_key(scope, identifier))
+
+
+def _get_counter_key(scope: str, identifier: str) -> str:
+    identifier_hash = salted_hmac(scope, identifier, algorithm="sha256").hexdigest()
+    return f"{settings.REDIS_KEY_PREFIX}:rate-limit:{scope}:{identifier_hash}"
 
 
 @cache

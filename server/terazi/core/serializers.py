@@ -19,7 +19,7 @@ class CamelCaseSerializer(serializers.Serializer):
         return super().to_internal_value(data)
 
     def _convert_keys_to_field_names(self, data: Mapping[str, Any]) -> Mapping[str, Any]:
-        field_names = {to_camel_case(name): name for name in self.fields}
+        field_names = {to_camel_case(name): name for name, _ in self.fields.items()}
         keys = field_names.keys() & data.keys()
         if not isinstance(data, QueryDict):
             return {field_names[key]: data[key] for key in keys}

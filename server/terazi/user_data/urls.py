@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from terazi.user_data import views
+
+urlpatterns = [
+    path("me", views.CurrentUserView.as_view()),
+]
