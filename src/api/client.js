@@ -47,3 +47,8 @@ export function configureApiClient({ baseUrl, getToken, onUnauthorized }) {
     },
   );
 }
+
+/** Returns the absolute URL of a server `path`, or null when there is no path. */
+export function resolveApiUrl(path) {
+  return path ? apiClient.getUri({ url: path }) : null;
+}

@@ -1,8 +1,7 @@
 /** Options of `useInfiniteQuery` for a cursor-paginated endpoint; `pageParam` is the cursor. */
 export const cursorPageOptions = {
   initialPageParam: null,
-  getNextPageParam: page =>
-    page.next && new URL(page.next).searchParams.get('cursor'),
+  getNextPageParam: page => page.nextCursor,
 };
 
 /** Returns the rows of every loaded page. Suits the `select` option. */

@@ -11,10 +11,7 @@ import {
   formatInteger,
   formatSizeBytes,
 } from '../utils/numberFormat';
-import {
-  convertToTurkiyeTime,
-  isDeviceOnTurkiyeTime,
-} from '../utils/turkiyeTime';
+import { getTurkiyeTime, isDeviceOnTurkiyeTime } from '../utils/turkiyeTime';
 
 const DATE_LOCALES = { en: enGB, tr };
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
@@ -86,7 +83,7 @@ export function createFormatters(language, t) {
     formatTurkiyeTime: instant =>
       isDeviceOnTurkiyeTime(instant)
         ? null
-        : t('turkiyeTime', { time: formatTime(convertToTurkiyeTime(instant)) }),
+        : t('turkiyeTime', { time: getTurkiyeTime(instant) }),
     formatAmount: amountKurus => formatAmountKurus(amountKurus, language),
     formatNumber: value => formatInteger(value, language),
     formatFileSize: sizeBytes => formatSizeBytes(sizeBytes, language),

@@ -2,7 +2,6 @@ import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
 
 const SESSION_SECURE_STORE_KEY = 'session';
 const SIGNED_OUT_STATE = {
-  isRestored: true,
   hasExpired: false,
   token: null,
   userId: null,
@@ -38,7 +37,7 @@ export const endSession = createAsyncThunk(
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { ...SIGNED_OUT_STATE, isRestored: false },
+  initialState: SIGNED_OUT_STATE,
   reducers: {},
   extraReducers: builder => {
     const setSession = (_state, { payload }) => ({
@@ -47,7 +46,6 @@ export const sessionSlice = createSlice({
     });
     builder
       .addCase(restoreSession.fulfilled, setSession)
-      .addCase(restoreSession.rejected, () => SIGNED_OUT_STATE)
       .addCase(startSession.fulfilled, setSession)
       .addCase(endSession.pending, (_state, { meta }) => ({
         ...SIGNED_OUT_STATE,

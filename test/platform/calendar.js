@@ -1,1 +1,3 @@
-export function createFakeCalendar() {}
+export function createFakeCalendar() {
+  return { openEventForm: jest.fn(async () => true) };
+}

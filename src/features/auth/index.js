@@ -1,1 +1,3 @@
-export {};
+export const authScreens = { Welcome: () => null, SignIn: () => null };
+export const legalScreens = {};
+export const ConsentGate = ({ children }) => children;

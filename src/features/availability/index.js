@@ -1,1 +1,2 @@
-export {};
+export const availabilityScreens = {};
+export const availabilityTabs = { Availability: () => null };

@@ -1,1 +1,2 @@
-export {};
+export const callsScreens = {};
+export const CallProvider = ({ children }) => children;

@@ -1,1 +1,3 @@
-export {};
+export const consultationsScreens = {};
+export const consultationsTabs = { Consultations: () => null };
+export const ConsultationSync = () => null;

@@ -1,1 +1,1 @@
-export {};
+export const dashboardTabs = { Dashboard: () => null };

@@ -1,1 +1,2 @@
-export {};
+export const encryptionScreens = {};
+export const EncryptionGate = ({ children }) => children;

@@ -1,1 +1,2 @@
-export {};
+export const lawyerDirectoryScreens = {};
+export const lawyerDirectoryTabs = { Lawyers: () => null };

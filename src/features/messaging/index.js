@@ -1,1 +1,2 @@
-export {};
+export const MessagingProvider = ({ children }) => children;
+export const useUnreadTotal = () => 0;

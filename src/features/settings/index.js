@@ -1,1 +1,3 @@
-export {};
+export const settingsScreens = {};
+export const settingsTabs = { Settings: () => null };
+export const AppLockGate = ({ children }) => children;

@@ -1,1 +1,3 @@
-export {};
+export const verificationScreens = {};
+export const verifierScreens = {};
+export const verificationTabs = { Queue: () => null, Decisions: () => null };

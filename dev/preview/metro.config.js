@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = ['assets', 'dev', 'node_modules', 'src'].map(directory =>
+  path.resolve(__dirname, '../..', directory),
+);
+
+module.exports = config;
