@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import User from 'lucide-react-native/icons/user';
 import { StyleSheet, View } from 'react-native';
 
+import { apiClient } from '../api/client';
 import { gradients, motion, radii, ThemeProvider, useStyles } from '../theme';
 import { getInitials } from './getInitials';
 import { Icon } from './Icon';
@@ -10,7 +11,7 @@ import { Text } from './Text';
 
 /**
  * A person's photo over their initials, which show until it loads or if it fails. It is decorative:
- * the name and the online status must also appear as text.
+ * the name and the online status must also appear as text. `photoUrl` is relative to the API's address.
  */
 export function Avatar({ name, photoUrl, size = 48, online = false }) {
   const styles = useStyles(createStyles);
@@ -40,7 +41,7 @@ export function Avatar({ name, photoUrl, size = 48, online = false }) {
         {photoUrl ? (
           <Image
             alt=""
-            source={photoUrl}
+            source={apiClient.getUri({ url: photoUrl })}
             recyclingKey={photoUrl}
             transition={motion.fadeInMs}
             style={StyleSheet.absoluteFill}

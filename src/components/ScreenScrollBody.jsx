@@ -5,7 +5,6 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 
-import { spacing } from '../theme';
 import { RefreshControl } from './RefreshControl';
 import { useBottomInsets } from './useBottomInsets';
 
