@@ -1,16 +1,25 @@
-"""Production settings. A variable read without a default is required at start-up."""
+"""Production settings, read from the environment."""
 
+import os
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 env = environ.Env()
 
-SECRET_KEY = env.str("SECRET_KEY")
-PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
+
+def get_required_variable(name: str) -> str:
+    if value := os.environ.get(name):
+        return value
+    raise ImproperlyConfigured(f"Set the {name} environment variable.")
+
+
+SECRET_KEY = get_required_variable("SECRET_KEY")
+PUBLIC_URL = get_required_variable("PUBLIC_URL").rstrip("/")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname])
 DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", default="/var/lib/terazi"))
 
@@ -65,7 +74,7 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Redis. Pub/sub ignores the database number, so only the prefix separates two deployments.
 
-REDIS_URL = env.str("REDIS_URL")
+REDIS_URL = get_required_variable("REDIS_URL")
 REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="terazi")
 CACHES = {
     "default": {
@@ -98,9 +107,9 @@ if S3_BUCKET := env.str("S3_BUCKET", default=""):
         "BACKEND": "storages.backends.s3.S3Storage",
         "OPTIONS": {
             "bucket_name": S3_BUCKET,
-            "endpoint_url": env.str("S3_ENDPOINT_URL"),
-            "access_key": env.str("S3_ACCESS_KEY"),
-            "secret_key": env.str("S3_SECRET_KEY"),
+            "endpoint_url": get_required_variable("S3_ENDPOINT_URL"),
+            "access_key": get_required_variable("S3_ACCESS_KEY"),
+            "secret_key": get_required_variable("S3_SECRET_KEY"),
             "region_name": env.str("S3_REGION", default="us-east-1"),
         },
     }
@@ -194,32 +203,32 @@ SPECTACULAR_SETTINGS = {
 
 # External services
 
-EMAIL_HOST = env.str("EMAIL_HOST")
+EMAIL_HOST = get_required_variable("EMAIL_HOST")
 EMAIL_PORT = env.int("EMAIL_PORT", default=587)
 EMAIL_HOST_USER = env.str("EMAIL_HOST_USER", default="")
 EMAIL_HOST_PASSWORD = env.str("EMAIL_HOST_PASSWORD", default="")
 EMAIL_USE_TLS = env.bool("EMAIL_USE_TLS", default=True)
 EMAIL_TIMEOUT = 10
-DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+DEFAULT_FROM_EMAIL = get_required_variable("DEFAULT_FROM_EMAIL")
 
-PAYMENT_GATEWAY = env.str("PAYMENT_GATEWAY")
-SMS_SENDER = env.str("SMS_SENDER")
+PAYMENT_GATEWAY = get_required_variable("PAYMENT_GATEWAY")
+SMS_SENDER = get_required_variable("SMS_SENDER")
 PUSH_SENDER = env.str(
     "PUSH_SENDER", default="terazi.notifications.push_senders.MailOrSmsPushSender"
 )
 
-VERIFICATION_FILE_KEY = env.str("VERIFICATION_FILE_KEY")  # 32 bytes, base64
+VERIFICATION_FILE_KEY = get_required_variable("VERIFICATION_FILE_KEY")  # 32 bytes, base64
 TURN_URLS = env.list("TURN_URLS", default=[])
-TURN_SECRET = env.str("TURN_SECRET") if TURN_URLS else ""
+TURN_SECRET = get_required_variable("TURN_SECRET") if TURN_URLS else ""
 PASSKEY_APPLE_APP_IDS = env.list("PASSKEY_APPLE_APP_IDS", default=[])
 PASSKEY_ANDROID_PACKAGE = env.str("PASSKEY_ANDROID_PACKAGE", default="")
 PASSKEY_ANDROID_CERT_FINGERPRINTS = env.list("PASSKEY_ANDROID_CERT_FINGERPRINTS", default=[])
 
 # The data controller that the legal texts and the app's Settings screen name.
 
-OPERATOR_NAME = env.str("OPERATOR_NAME")
-OPERATOR_ADDRESS = env.str("OPERATOR_ADDRESS")
-OPERATOR_EMAIL = env.str("OPERATOR_EMAIL")
+OPERATOR_NAME = get_required_variable("OPERATOR_NAME")
+OPERATOR_ADDRESS = get_required_variable("OPERATOR_ADDRESS")
+OPERATOR_EMAIL = get_required_variable("OPERATOR_EMAIL")
 OPERATOR_MERSIS_NUMBER = env.str("OPERATOR_MERSIS_NUMBER", default="")
 OPERATOR_KEP_ADDRESS = env.str("OPERATOR_KEP_ADDRESS", default="")
 
