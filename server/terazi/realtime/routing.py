@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-websocket_urlpatterns: list[URLPattern] = []
+from terazi.realtime.consumer import SocketConsumer
+
+websocket_urlpatterns = [path("socket", SocketConsumer.as_asgi())]
