@@ -20,6 +20,7 @@ const PHONE_ONLY_MODULES = [
   'expo-screen-capture',
   'expo-secure-store',
   'expo-sharing',
+  'react-native-background-actions',
   'react-native-blob-util',
   'react-native-image-picker',
   'react-native-incall-manager',
