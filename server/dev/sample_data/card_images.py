@@ -3,8 +3,8 @@ from PIL import Image, ImageDraw
 
 from terazi.lawyers.images import encode_jpeg
 from terazi.lawyers.models import LawyerProfile
+from terazi.lawyers.search import fold_text
 from terazi.verification.models import VerificationFileKind
-from terazi.verification.search import fold_text
 
 TITLE_AND_COLOR_BY_KIND = {
     VerificationFileKind.ID_CARD: ("SAMPLE IDENTITY CARD", "#8c2f39"),

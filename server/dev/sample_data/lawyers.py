@@ -7,6 +7,17 @@ from typing import Any
 from dev.sample_data.schedules import TYPICAL_SCHEDULES
 from terazi.lawyers.choices import Area, LateCancellationPolicy
 
+MAIN_LAWYER_FIELDS = {
+    "areas": [Area.TENANCY, Area.FAMILY],
+    "city": "İstanbul",
+    "languages": ["tr", "en"],
+    "registry_no": "90001",
+    "admitted_year": 2014,
+    "video_fee_kurus": 150_000,
+    "voice_fee_kurus": 120_000,
+    "message_fee_kurus": 80_000,
+}
+
 LAWYER_NAMES = (
     "Murat Özdemir", "Zeynep Şahin", "Ayşe Nur Korkmaz", "Emre Çetin", "Gizem Aksoy",
     "Hakan Erdem", "İpek Yalçın", "Kerem Bozkurt", "Leyla Güneş", "Mehmet Ali Tunç",

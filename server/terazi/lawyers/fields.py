@@ -8,9 +8,12 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from terazi.lawyers.reference_data import CITIES
+from terazi.lawyers.search import fold_text
 from terazi.lawyers.slots import SLOT_MINUTES
 
 MAX_FEE_KURUS = 100_000_000
+CITIES_BY_FOLDED_NAME = {fold_text(city): city for city in CITIES}
 
 TITLE_PREFIX_PATTERN = re.compile(r"^(av\.\s*|av\s+|avukat\s+)", re.IGNORECASE)
 # Two or more words of letters. Digits and symbols would allow advertising in the name.
@@ -41,6 +44,17 @@ class RegistryNoField(serializers.CharField):
         if not REGISTRY_NO_PATTERN.fullmatch(digits):
             self.fail("invalid_registry_no")
         return digits
+
+
+class CityField(serializers.ChoiceField):
+    """A province, matched without regard to case or diacritics."""
+
+    def __init__(self, **field_options: Any) -> None:
+        super().__init__(CITIES, **field_options)
+
+    def to_internal_value(self, data: Any) -> str:
+        folded_name = fold_text(str(data).strip())
+        return super().to_internal_value(CITIES_BY_FOLDED_NAME.get(folded_name, data))
 
 
 class UniqueListField(serializers.ListField):

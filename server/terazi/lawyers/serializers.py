@@ -6,6 +6,7 @@ from terazi.core.serializers import CamelCaseSerializer
 from terazi.core.time import get_istanbul_date
 from terazi.lawyers.choices import Area, LateCancellationPolicy, VerificationStatus
 from terazi.lawyers.fields import (
+    CityField,
     DisplayNameField,
     RegistryNoField,
     SlotTimeField,
@@ -13,7 +14,7 @@ from terazi.lawyers.fields import (
     create_fee_field,
     validate_half_hour,
 )
-from terazi.lawyers.reference_data import BAR_ASSOCIATIONS, CITIES, LANGUAGES
+from terazi.lawyers.reference_data import BAR_ASSOCIATIONS, LANGUAGES
 from terazi.lawyers.slots import WeeklyBlock
 
 MIN_ADMITTED_YEAR = 1950
@@ -59,7 +60,7 @@ class LawyerProfileSerializer(LawyerFactsSerializer):
 class LawyerProfileChangesSerializer(CamelCaseSerializer):
     display_name = DisplayNameField(max_length=80)
     areas = UniqueListField(child=serializers.ChoiceField(Area.choices), min_length=1)
-    city = serializers.ChoiceField(CITIES)
+    city = CityField()
     languages = UniqueListField(child=serializers.ChoiceField(LANGUAGES), min_length=1)
     bar_association = serializers.ChoiceField(BAR_ASSOCIATIONS)
     registry_no = RegistryNoField()

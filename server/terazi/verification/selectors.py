@@ -5,8 +5,8 @@ from django.shortcuts import get_object_or_404
 
 from terazi.lawyers.choices import VerificationStatus
 from terazi.lawyers.models import LawyerProfile
+from terazi.lawyers.search import fold_text
 from terazi.verification.models import DecisionOutcome, VerificationDecision
-from terazi.verification.search import fold_text
 
 
 def list_applications() -> QuerySet[LawyerProfile]:

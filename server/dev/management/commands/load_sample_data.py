@@ -6,8 +6,9 @@ from django.db import transaction
 from django.utils import timezone
 
 from dev.sample_data.accounts import create_lawyer_profile, create_user
-from dev.sample_data.lawyers import LAWYER_NAMES, generate_profile_fields
+from dev.sample_data.lawyers import LAWYER_NAMES, MAIN_LAWYER_FIELDS, generate_profile_fields
 from dev.sample_data.schedules import EXTENDED_HOURS
+from dev.sample_keys import create_sample_key
 from terazi.accounts.models import Role, User
 from terazi.lawyers.choices import Area, VerificationStatus
 
@@ -29,6 +30,8 @@ class Command(BaseCommand):
         create_directory_lawyers()
         create_applicant()
         create_user(email="verifier@example.com", role=Role.VERIFIER, full_name="Aylin Demir")
+        for user in User.objects.exclude(role=Role.VERIFIER):
+            create_sample_key(user=user)
         self.stdout.write(f"Loaded sample data: user_count={User.objects.count()}")
 
 
@@ -42,18 +45,7 @@ def create_clients() -> list[User]:
 
 def create_main_lawyer() -> User:
     user = create_user(email="lawyer@example.com", role=Role.LAWYER, full_name="Elif Karaca")
-    create_lawyer_profile(
-        user=user,
-        areas=[Area.TENANCY, Area.FAMILY],
-        city="İstanbul",
-        languages=["tr", "en"],
-        registry_no="90001",
-        admitted_year=2014,
-        video_fee_kurus=150_000,
-        voice_fee_kurus=120_000,
-        message_fee_kurus=80_000,
-        blocks=EXTENDED_HOURS,
-    )
+    create_lawyer_profile(user=user, blocks=EXTENDED_HOURS, **MAIN_LAWYER_FIELDS)
     return user
 
 
