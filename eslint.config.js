@@ -86,6 +86,10 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
+    languageOptions: {
+      ecmaVersion: 'latest',
+      parserOptions: { ecmaVersion: 'latest' },
+    },
     rules: {
       curly: 'error',
       eqeqeq: 'error',

@@ -1,6 +1,6 @@
 import { apiClient } from './client';
 
-/** @typedef {import('./schema').components['schemas']['User']} User */
+/** @typedef {import('./schema').components['schemas']['CurrentUser']} User */
 
 /** @returns {Promise<User>} */
 export async function fetchCurrentUser() {

@@ -5,11 +5,10 @@ import {
   lawyerDirectoryScreens,
   lawyerDirectoryTabs,
 } from '../features/lawyerDirectory';
-import { useUnreadTotal } from '../features/messaging';
 import { settingsTabs } from '../features/settings';
 import { triageScreens } from '../features/triage';
 import { ParticipantStack } from './ParticipantStack';
-import { ScreenTabs } from './ScreenTabs';
+import { ParticipantTabs } from './ParticipantTabs';
 
 const TABS = {
   ...homeTabs,
@@ -19,10 +18,7 @@ const TABS = {
 };
 
 function ClientTabs() {
-  const unreadTotal = useUnreadTotal();
-  return (
-    <ScreenTabs screens={TABS} badgeCounts={{ Consultations: unreadTotal }} />
-  );
+  return <ParticipantTabs screens={TABS} />;
 }
 
 const SCREENS = {

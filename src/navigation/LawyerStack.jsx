@@ -4,12 +4,11 @@ import {
 } from '../features/availability';
 import { consultationsTabs } from '../features/consultations';
 import { dashboardTabs } from '../features/dashboard';
-import { useUnreadTotal } from '../features/messaging';
 import { profileScreens } from '../features/profile';
 import { settingsTabs } from '../features/settings';
 import { verificationScreens } from '../features/verification';
 import { ParticipantStack } from './ParticipantStack';
-import { ScreenTabs } from './ScreenTabs';
+import { ParticipantTabs } from './ParticipantTabs';
 
 const TABS = {
   ...dashboardTabs,
@@ -19,10 +18,7 @@ const TABS = {
 };
 
 function LawyerTabs() {
-  const unreadTotal = useUnreadTotal();
-  return (
-    <ScreenTabs screens={TABS} badgeCounts={{ Consultations: unreadTotal }} />
-  );
+  return <ParticipantTabs screens={TABS} />;
 }
 
 const SCREENS = {

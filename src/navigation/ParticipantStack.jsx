@@ -1,4 +1,4 @@
-import { ConsentGate, legalScreens } from '../features/auth';
+import { legalScreens } from '../features/auth';
 import { CallProvider, callsScreens } from '../features/calls';
 import {
   consultationsScreens,
@@ -26,15 +26,13 @@ const SHARED_SCREENS = {
 /** Adds what clients and lawyers share to the `screens` of one role. */
 export function ParticipantStack({ screens }) {
   return (
-    <ConsentGate>
-      <EncryptionGate>
-        <MessagingProvider>
-          <CallProvider>
-            <ConsultationSync />
-            <ScreenStack screens={{ ...screens, ...SHARED_SCREENS }} />
-          </CallProvider>
-        </MessagingProvider>
-      </EncryptionGate>
-    </ConsentGate>
+    <EncryptionGate>
+      <MessagingProvider>
+        <CallProvider>
+          <ConsultationSync />
+          <ScreenStack screens={{ ...screens, ...SHARED_SCREENS }} />
+        </CallProvider>
+      </MessagingProvider>
+    </EncryptionGate>
   );
 }

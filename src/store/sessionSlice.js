@@ -3,6 +3,7 @@ import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
 const SESSION_SECURE_STORE_KEY = 'session';
 const SIGNED_OUT_STATE = {
   hasExpired: false,
+  isSigningOut: false,
   token: null,
   userId: null,
 };
@@ -38,7 +39,12 @@ export const endSession = createAsyncThunk(
 export const sessionSlice = createSlice({
   name: 'session',
   initialState: SIGNED_OUT_STATE,
-  reducers: {},
+  reducers: {
+    /** While true, the server's rejection of the token is expected and is no expiry. */
+    setSigningOut(state, { payload }) {
+      state.isSigningOut = payload;
+    },
+  },
   extraReducers: builder => {
     const setSession = (_state, { payload }) => ({
       ...SIGNED_OUT_STATE,
@@ -47,11 +53,15 @@ export const sessionSlice = createSlice({
     builder
       .addCase(restoreSession.fulfilled, setSession)
       .addCase(startSession.fulfilled, setSession)
-      .addCase(endSession.pending, (_state, { meta }) => ({
+      .addCase(endSession.pending, (state, { meta }) => ({
         ...SIGNED_OUT_STATE,
-        hasExpired: meta.arg?.hasExpired ?? false,
+        hasExpired: Boolean(
+          meta.arg?.hasExpired && state.token && !state.isSigningOut,
+        ),
       }));
   },
 });
+
+export const { setSigningOut } = sessionSlice.actions;
 
 export const selectSession = state => state.session;
