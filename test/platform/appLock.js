@@ -1,1 +1,8 @@
-export function createFakeAppLock() {}
+export function createFakeAppLock() {
+  return {
+    isAvailable: jest.fn().mockResolvedValue(true),
+    authenticate: jest.fn().mockResolvedValue(true),
+    hideFromAppSwitcher: jest.fn().mockResolvedValue(),
+    showInAppSwitcher: jest.fn().mockResolvedValue(),
+  };
+}
