@@ -139,6 +139,7 @@ RATE_LIMITS = {
     "password_attempts": (20, timedelta(minutes=15)),
     "codes": (60, timedelta(minutes=1)),
     "codes_per_address": (10, timedelta(hours=1)),
+    "keys": (30, timedelta(minutes=1)),
     "bookings": (120, timedelta(minutes=1)),
     "uploads": (60, timedelta(minutes=1)),
     "socket_frames": (1200, timedelta(minutes=1)),
@@ -220,8 +221,9 @@ PUSH_SENDER = env.str(
 VERIFICATION_FILE_KEY = get_required_variable("VERIFICATION_FILE_KEY")  # 32 bytes, base64
 TURN_URLS = env.list("TURN_URLS", default=[])
 TURN_SECRET = get_required_variable("TURN_SECRET") if TURN_URLS else ""
+PASSKEY_DOMAIN = env.str("PASSKEY_DOMAIN", default=urlsplit(PUBLIC_URL).hostname)
 PASSKEY_APPLE_APP_IDS = env.list("PASSKEY_APPLE_APP_IDS", default=[])
-PASSKEY_ANDROID_PACKAGE = env.str("PASSKEY_ANDROID_PACKAGE", default="")
+PASSKEY_ANDROID_PACKAGE = env.str("PASSKEY_ANDROID_PACKAGE", default="app.terazi")
 PASSKEY_ANDROID_CERT_FINGERPRINTS = env.list("PASSKEY_ANDROID_CERT_FINGERPRINTS", default=[])
 
 # The data controller that the legal texts and the app's Settings screen name.

@@ -19,6 +19,7 @@ ENVIRONMENT_DEFAULTS = {
     "PUSH_SENDER": "dev.fake_push.FakePushSender",
     "SMS_SENDER": "dev.fake_sms.FakeSmsSender",
     "VERIFICATION_FILE_KEY": base64.b64encode(bytes(range(32))).decode(),
+    "PASSKEY_DOMAIN": "localhost",
     "OPERATOR_NAME": "Örnek Teknoloji A.Ş.",
     "OPERATOR_ADDRESS": "Örnek Mahallesi, Deneme Sokak No: 1, Kadıköy, İstanbul",
     "OPERATOR_EMAIL": "destek@example.com",
