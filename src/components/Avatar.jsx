@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import User from 'lucide-react-native/icons/user';
 import { StyleSheet, View } from 'react-native';
 
-import { apiClient } from '../api/client';
+import { resolveApiUrl } from '../api/client';
 import { gradients, motion, radii, ThemeProvider, useStyles } from '../theme';
 import { getInitials } from './getInitials';
 import { Icon } from './Icon';
@@ -41,7 +41,7 @@ export function Avatar({ name, photoUrl, size = 48, online = false }) {
         {photoUrl ? (
           <Image
             alt=""
-            source={apiClient.getUri({ url: photoUrl })}
+            source={resolveApiUrl(photoUrl)}
             recyclingKey={photoUrl}
             transition={motion.fadeInMs}
             style={StyleSheet.absoluteFill}

@@ -1,3 +1,32 @@
-export const consultationsScreens = {};
-export const consultationsTabs = { Consultations: () => null };
+import { ConsultationDetailScreen } from './screens/ConsultationDetailScreen';
+import { ConsultationsScreen } from './screens/ConsultationsScreen';
+
+export { CompleteButton } from './components/CompleteButton';
+export { ConsultationCard } from './components/ConsultationCard';
+export { ConsultationSummary } from './components/ConsultationSummary';
 export const ConsultationSync = () => null;
+export { DeadlineBadge } from './components/DeadlineBadge';
+export { NextConsultationCard } from './components/NextConsultationCard';
+export { RequestActions } from './components/RequestActions';
+export { StatusBadge } from './components/StatusBadge';
+export { StatusCard } from './components/StatusCard';
+export {
+  useCancelConsultation,
+  useCompleteConsultation,
+  useConfirmConsultation,
+  useCreateConsultation,
+  useDeclineConsultation,
+  usePayConsultation,
+  useRescheduleConsultation,
+} from './hooks/consultationMutations';
+export { useConsultationQuery } from './hooks/useConsultationQuery';
+export { useConsultationsQuery } from './hooks/useConsultationsQuery';
+export { useCounterpart } from './hooks/useCounterpart';
+export { useStoreConsultation } from './hooks/useStoreConsultation';
+export { getConsultationQueryKey } from './utils/consultationCache';
+export { hasReachedStatus, isActionPermitted } from './utils/consultationState';
+
+export const consultationsTabs = { Consultations: ConsultationsScreen };
+export const consultationsScreens = {
+  ConsultationDetail: ConsultationDetailScreen,
+};

@@ -1,0 +1,45 @@
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { COMPACT_MAX_FONT_SCALE } from '../theme';
+import { Column } from './Column';
+import { Divider } from './Divider';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+/** Labelled values side by side. Each of `items` is `{ label, value, icon?, muted? }`. */
+export function StatRow({ items }) {
+  return (
+    <Row gap="sm" align="stretch">
+      {items.map(({ label, value, icon, muted }, index) => (
+        <Fragment key={label}>
+          {index > 0 && <Divider vertical />}
+          <Column gap="xxs" style={styles.item}>
+            <Row gap="xs">
+              {icon && <Icon icon={icon} size={14} color="textMuted" />}
+              <Text
+                variant="caption"
+                color="textMuted"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
+                {label}
+              </Text>
+            </Row>
+            <Text
+              weight={muted ? 'regular' : 'semiBold'}
+              color={muted ? 'textMuted' : 'text'}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {value}
+            </Text>
+          </Column>
+        </Fragment>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flex: 1 },
+});

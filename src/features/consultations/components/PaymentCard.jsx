@@ -1,0 +1,37 @@
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow, Text } from '../../../components';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { RefundButton } from '../../payments';
+import { useStoreConsultation } from '../hooks/useStoreConsultation';
+import { getPaymentState } from '../utils/consultationState';
+
+/** States what happened to the fee, and lets the lawyer refund it. */
+export function PaymentCard({ consultation }) {
+  const { t } = useTranslation('consultations');
+  const { formatAmount } = useFormatters();
+  const { role } = useCurrentUser();
+  const storeConsultation = useStoreConsultation();
+  const state = getPaymentState(consultation.payment);
+
+  return (
+    <Card>
+      <ListRow
+        compact
+        icon={Wallet}
+        iconTone="accent"
+        title={formatAmount(consultation.feeKurus)}
+        subtitle={t(`paymentStates.${state}.label`)}
+      />
+      <Text variant="caption" color="textMuted">
+        {t(`paymentStates.${state}.message`, { context: role })}
+      </Text>
+      <RefundButton
+        consultation={consultation}
+        onRefunded={storeConsultation}
+      />
+    </Card>
+  );
+}
