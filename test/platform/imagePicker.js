@@ -1,1 +1,3 @@
-export function createFakeImagePicker() {}
+export function createFakeImagePicker() {
+  return { pickPhoto: jest.fn(async () => new Blob(['photo'])) };
+}

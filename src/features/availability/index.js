@@ -1,2 +1,6 @@
+import { AvailabilityScreen } from './screens/AvailabilityScreen';
+
+export { useAvailabilityQuery } from './hooks/useAvailability';
+
 export const availabilityScreens = {};
-export const availabilityTabs = { Availability: () => null };
+export const availabilityTabs = { Availability: AvailabilityScreen };

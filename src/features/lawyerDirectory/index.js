@@ -1,2 +1,12 @@
-export const lawyerDirectoryScreens = {};
-export const lawyerDirectoryTabs = { Lawyers: () => null };
+import { LawyerListScreen } from './screens/LawyerListScreen';
+import { LawyerProfileScreen } from './screens/LawyerProfileScreen';
+
+export {
+  getLawyerQueryKey,
+  getSlotsQueryKey,
+  useLawyerQuery,
+  useSlotsQuery,
+} from './hooks/useLawyerQueries';
+
+export const lawyerDirectoryScreens = { LawyerProfile: LawyerProfileScreen };
+export const lawyerDirectoryTabs = { Lawyers: LawyerListScreen };

@@ -1,0 +1,6 @@
+/** Returns `items` without `item` if it is present, and with it otherwise. */
+export function toggleItem(items, item) {
+  return items.includes(item)
+    ? items.filter(otherItem => otherItem !== item)
+    : [...items, item];
+}

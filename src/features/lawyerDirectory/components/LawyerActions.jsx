@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow, Column, Text } from '../../../components';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { hasAnyFee } from '../../profile';
+
+/** Returns which actions are possible, and the translation key of the reason if one is not. */
+function getActionAvailability({ fees, online }, isDeviceOnline) {
+  if (!isDeviceOnline) {
+    return { reasonKey: 'common:offline.action' };
+  }
+  if (!hasAnyFee(fees)) {
+    return { reasonKey: 'profile.noFees' };
+  }
+  if (fees.video === null && fees.voice === null) {
+    return { canBook: true, reasonKey: 'profile.noCalls' };
+  }
+  if (!online) {
+    return { canBook: true, reasonKey: 'profile.lawyerOffline' };
+  }
+  return { canBook: true, canCall: true };
+}
+
+export function LawyerActions({ lawyer, area }) {
+  const { t } = useTranslation('lawyerDirectory');
+  const navigation = useNavigation();
+  const { canBook, canCall, reasonKey } = getActionAvailability(
+    lawyer,
+    useIsOnline(),
+  );
+  const params = { lawyerId: lawyer.id, area };
+
+  return (
+    <Column gap="sm">
+      {reasonKey && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t(reasonKey)}
+        </Text>
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={Phone}
+          label={t('profile.callNow')}
+          disabled={!canCall}
+          onPress={() => navigation.navigate('InstantCall', params)}
+        />
+        <Button
+          label={t('profile.book')}
+          disabled={!canBook}
+          onPress={() => navigation.navigate('BookSlot', params)}
+        />
+      </ButtonRow>
+    </Column>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { FadeIn, RefreshControl, Text } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../theme';
+import { useShuffledLawyers } from '../hooks/useShuffledLawyers';
+import { LawyerCard } from './LawyerCard';
+
+export function ShuffledLawyerList({ lawyers, area, onRefresh }) {
+  const { t } = useTranslation('lawyerDirectory');
+  const { formatNumber } = useFormatters();
+  const navigation = useNavigation();
+  const shuffledLawyers = useShuffledLawyers(lawyers);
+  const openProfile = useCallback(
+    lawyerId => navigation.navigate('LawyerProfile', { lawyerId, area }),
+    [navigation, area],
+  );
+
+  return (
+    <FlashList
+      data={shuffledLawyers}
+      keyExtractor={lawyer => lawyer.id}
+      renderItem={({ item, index }) => (
+        <FadeIn index={index} style={styles.row}>
+          <LawyerCard lawyer={item} onOpen={openProfile} />
+        </FadeIn>
+      )}
+      ListHeaderComponent={
+        <Text variant="caption" color="textMuted" style={styles.row}>
+          {t('list.count', {
+            count: lawyers.length,
+            formattedCount: formatNumber(lawyers.length),
+          })}
+        </Text>
+      }
+      refreshControl={<RefreshControl onRefresh={onRefresh} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});
