@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from terazi.notifications import views
+
+urlpatterns = [
+    path("notifications", views.NotificationListView.as_view()),
+    path("notifications/unread-count", views.UnreadNotificationCountView.as_view()),
+    path("notifications/read", views.MarkNotificationsReadView.as_view()),
+    path("me/notification-preferences", views.NotificationPreferencesView.as_view()),
+]

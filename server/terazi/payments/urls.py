@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from terazi.payments.views import MonthlyTotalListView
+
+urlpatterns = [path("payments/monthly-totals", MonthlyTotalListView.as_view())]

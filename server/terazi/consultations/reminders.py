@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from terazi.consultations.announcements import notify_participants
+from terazi.consultations.deadlines import REMINDER_LEAD_TIMES, get_next_reminder_time
+from terazi.consultations.transitions import lock_consultation
+
+
+@transaction.atomic
+def send_due_reminder(*, consultation_id: UUID) -> None:
+    """After an outage, send only the latest due reminder, and none once the start has passed."""
+    consultation = lock_consultation(consultation_id)
+    now = timezone.now()
+    if consultation.next_reminder_at is None or consultation.next_reminder_at > now:
+        return
+    consultation.next_reminder_at = get_next_reminder_time(consultation, after=now)
+    consultation.save(update_fields=["next_reminder_at"])
+
+    due_kinds = [
+        kind
+        for kind, lead_time in REMINDER_LEAD_TIMES.items()
+        if consultation.start - lead_time <= now < consultation.start
+    ]
+    if due_kinds:
+        notify_participants(consultation, due_kinds[-1])
