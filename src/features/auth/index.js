@@ -6,14 +6,20 @@ import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
 import { WelcomeScreen } from './screens/WelcomeScreen';
 
-export { requestReauthenticationCode, revokeCurrentToken } from './api/authApi';
+export {
+  requestPasswordReset,
+  requestReauthenticationCode,
+  revokeCurrentToken,
+} from './api/authApi';
 export { CodeFormScreen } from './components/CodeFormScreen';
 export { ConfirmationCodeField } from './components/ConfirmationCodeField';
 export { ConsentGate } from './components/ConsentGate';
 export { ContactField } from './components/ContactField';
 export { FormScreen } from './components/FormScreen';
 export { PasswordField } from './components/PasswordField';
+export { SubmitFooter } from './components/SubmitFooter';
 export { useApiForm } from './hooks/useApiForm';
+export { ResetPasswordScreen };
 export { formatContact } from './utils/contact';
 export {
   contactFormSchema,

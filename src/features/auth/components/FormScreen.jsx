@@ -1,22 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  Button,
   Column,
-  ErrorNotice,
   Headline,
   Screen,
   ScreenHeader,
   Text,
 } from '../../../components';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../theme';
+import { SubmitFooter } from './SubmitFooter';
 
-/**
- * The screen of a `useApiForm` form: an introduction, the fields, and a pinned
- * submit button with the form's error above it.
- */
+/** The screen of a `useApiForm` form: an introduction, the fields, and a pinned submit button. */
 export function FormScreen({
   form,
   title,
@@ -27,9 +21,6 @@ export function FormScreen({
   submitButton,
   children,
 }) {
-  const { t } = useTranslation('common');
-  const isOnline = useIsOnline();
-
   return (
     <Screen
       header={
@@ -38,20 +29,12 @@ export function FormScreen({
       offlineBanner={false}
       contentStyle={styles.content}
       footer={
-        <>
-          <ErrorNotice error={form.error} />
-          {!isOnline && (
-            <Text variant="caption" color="textMuted" align="center">
-              {t('offline.action')}
-            </Text>
-          )}
-          <Button
-            {...submitButton}
-            disabled={!isOnline || submitButton.disabled}
-            loading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
+        <SubmitFooter
+          error={form.error}
+          loading={form.isSubmitting}
+          onPress={form.submit}
+          {...submitButton}
+        />
       }
     >
       <Column gap="sm">
