@@ -1,4 +1,4 @@
-"""The formats of docs/encryption.md in Python, for sample data. The server itself never encrypts."""
+"""The formats of docs/encryption-formats.md in Python, for sample data and the test vectors."""
 
 import os
 from collections.abc import Iterable

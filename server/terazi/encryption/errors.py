@@ -13,8 +13,8 @@ class ReauthenticationRequiredError(DomainError):
     default_detail = "Replacing a key or a backup requires the `reauthentication` field."
 
 
-class IdTakenError(DomainError):
-    default_code = "id_taken"
+class IdConflictError(DomainError):
+    default_code = "id_conflict"
     default_detail = "The `id` belongs to another object."
 
 

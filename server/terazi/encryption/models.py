@@ -20,7 +20,7 @@ STORED_BACKUP_METHODS = [BackupMethod.CODE.value, BackupMethod.PASSKEY.value]
 
 
 class EncryptionKey(models.Model):
-    """An X25519 public key. It outlives its account, because peers decrypt their threads with it."""
+    """An X25519 public key. It outlives its account: peers decrypt their threads with it."""
 
     id = models.UUIDField(primary_key=True, default=uuid4, editable=False)
     user = models.ForeignKey(
