@@ -36,9 +36,13 @@ def read_photo(*, photo_id: UUID, size: str) -> bytes:
 
 
 def delete_photo_on_commit(photo_id: UUID) -> None:
+    delete_stored_files_on_commit([_get_storage_name(photo_id, size) for size in PhotoSize])
+
+
+def delete_stored_files_on_commit(storage_names: list[str]) -> None:
     def delete_files() -> None:
-        for size in PhotoSize:
-            default_storage.delete(_get_storage_name(photo_id, size))
+        for storage_name in storage_names:
+            default_storage.delete(storage_name)
 
     transaction.on_commit(delete_files, robust=True)
 

@@ -4,7 +4,6 @@ from datetime import date, timedelta
 from uuid import UUID, uuid4
 
 from django.core.files import File
-from django.core.files.storage import default_storage
 from django.db import transaction
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
@@ -12,6 +11,7 @@ from django.shortcuts import get_object_or_404
 from terazi.accounts.models import User
 from terazi.core.time import get_istanbul_date
 from terazi.lawyers.images import decode_photo, encode_jpeg
+from terazi.lawyers.photo_storage import delete_stored_files_on_commit
 from terazi.lawyers.services import lock_profile
 from terazi.verification.encrypted_storage import read_encrypted_file, write_encrypted_file
 from terazi.verification.models import VerificationFile, VerificationFileAccess
@@ -48,7 +48,6 @@ def read_verification_file(*, verifier: User, file_id: UUID) -> bytes:
 
 
 def delete_verification_files(files: QuerySet[VerificationFile]) -> None:
-    # The row is deleted last, so that a storage failure leaves it for the next attempt.
-    for file in files:
-        default_storage.delete(file.storage_ref)
-        file.delete()
+    """Delete the rows now, and the stored files once the current transaction commits."""
+    delete_stored_files_on_commit([file.storage_ref for file in files])
+    files.delete()

@@ -1,1 +1,3 @@
-export const dashboardTabs = { Dashboard: () => null };
+import { DashboardScreen } from './screens/DashboardScreen';
+
+export const dashboardTabs = { Dashboard: DashboardScreen };

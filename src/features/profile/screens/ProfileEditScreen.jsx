@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryBoundary, Screen, ScreenHeader } from '../../../components';
+import { QueryScreen } from '../../../components';
 import { ProfileEditor } from '../components/ProfileEditor';
 import { useLawyerProfileQuery } from '../hooks/useLawyerProfile';
 
@@ -8,12 +8,9 @@ export function ProfileEditScreen() {
   const { t } = useTranslation('profile');
   const profileQuery = useLawyerProfileQuery();
 
-  if (!profileQuery.data) {
-    return (
-      <Screen header={<ScreenHeader title={t('edit.title')} />}>
-        <QueryBoundary query={profileQuery} />
-      </Screen>
-    );
-  }
-  return <ProfileEditor profile={profileQuery.data} />;
+  return (
+    <QueryScreen query={profileQuery} title={t('edit.title')}>
+      {profile => <ProfileEditor profile={profile} />}
+    </QueryScreen>
+  );
 }

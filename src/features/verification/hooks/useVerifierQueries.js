@@ -16,6 +16,7 @@ import {
 } from '../api/verifierApi';
 
 const VERIFIER_QUERY_KEY = ['verifier'];
+const QUEUE_REFETCH_INTERVAL_MS = 30_000;
 // Applicants' data is not stored on the verifier's phone.
 const MEMORY_ONLY = { persist: false };
 
@@ -24,6 +25,7 @@ export function useApplicationQueueQuery() {
     ...cursorPageOptions,
     queryKey: [...VERIFIER_QUERY_KEY, 'queue'],
     queryFn: ({ pageParam }) => fetchApplications(pageParam),
+    refetchInterval: QUEUE_REFETCH_INTERVAL_MS,
     select: flattenPages,
     meta: MEMORY_ONLY,
   });

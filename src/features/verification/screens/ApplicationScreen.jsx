@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryBoundary, Screen, ScreenHeader } from '../../../components';
+import { QueryScreen } from '../../../components';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useLawyerProfileQuery } from '../../profile';
 import { ApplicationForm } from '../components/ApplicationForm';
@@ -27,11 +27,7 @@ export function ApplicationScreen() {
   }
 
   if (unloadedQuery) {
-    return (
-      <Screen header={<ScreenHeader title={t('application.title')} />}>
-        <QueryBoundary query={unloadedQuery} />
-      </Screen>
-    );
+    return <QueryScreen query={unloadedQuery} title={t('application.title')} />;
   }
   if (isEditing || application.profile.verification === 'draft') {
     return (

@@ -11,13 +11,13 @@ import {
   EmptyState,
   Icon,
   ListRow,
+  PaginatedList,
   Screen,
   ScreenHeader,
   TextField,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { DecisionSummary } from '../components/DecisionSummary';
-import { PaginatedList } from '../components/PaginatedList';
 import { useDecisionsQuery } from '../hooks/useVerifierQueries';
 
 export function DecisionsScreen({ navigation }) {
@@ -85,7 +85,8 @@ export function DecisionsScreen({ navigation }) {
     >
       <PaginatedList
         query={decisionsQuery}
-        renderRow={renderDecision}
+        renderItem={({ item }) => renderDecision(item)}
+        keyboardShouldPersistTaps="handled"
         emptyState={emptyState}
       />
     </Screen>

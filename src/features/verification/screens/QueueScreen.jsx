@@ -6,11 +6,11 @@ import {
   Card,
   EmptyState,
   ListRow,
+  PaginatedList,
   Screen,
   ScreenHeader,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { PaginatedList } from '../components/PaginatedList';
 import { useApplicationQueueQuery } from '../hooks/useVerifierQueries';
 
 export function QueueScreen({ navigation }) {
@@ -57,7 +57,7 @@ export function QueueScreen({ navigation }) {
     >
       <PaginatedList
         query={queueQuery}
-        renderRow={renderApplication}
+        renderItem={({ item }) => renderApplication(item)}
         emptyState={
           <EmptyState
             icon={Inbox}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  Column,
+  DateTile,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import {
+  DeadlineBadge,
+  RequestActions,
+  useCounterpart,
+} from '../../consultations';
+
+export function RequestCard({ consultation }) {
+  const { t } = useTranslation('domain');
+  const navigation = useNavigation();
+  const { formatAmount, formatPattern, formatTurkiyeTime } = useFormatters();
+  const { name } = useCounterpart(consultation);
+  const { id, start, type, area, feeKurus, confirmationDeadline } =
+    consultation;
+  const timeAndType = [
+    formatPattern(start, 'EEE HH:mm'),
+    formatTurkiyeTime(start),
+    t(`consultationTypes.${type}.name`),
+  ];
+
+  return (
+    <Card>
+      <Touchable
+        onPress={() =>
+          navigation.navigate('ConsultationDetail', { consultationId: id })
+        }
+      >
+        <Row>
+          <DateTile date={start} />
+          <Column gap="none" flex={1}>
+            <Row gap="xxs" justify="space-between" wrap>
+              <Text variant="subtitle">{name}</Text>
+              <DeadlineBadge deadline={confirmationDeadline} />
+            </Row>
+            <Text variant="caption" color="textMuted">
+              {timeAndType.filter(Boolean).join(' · ')}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {t(`areas.${area}.shortName`)} · {formatAmount(feeKurus)}
+            </Text>
+          </Column>
+        </Row>
+      </Touchable>
+      <RequestActions consultation={consultation} />
+    </Card>
+  );
+}
