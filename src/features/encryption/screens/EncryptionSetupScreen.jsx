@@ -1,0 +1,46 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Notice, Screen } from '../../../components';
+import { BackupMethodCard } from '../components/BackupMethodCard';
+import { Introduction } from '../components/Introduction';
+import { PasskeyBackupCard } from '../components/PasskeyBackupCard';
+import { useSetupProgress } from '../hooks/useSetupProgress';
+
+export function EncryptionSetupScreen({ navigation }) {
+  const { t } = useTranslation('encryption');
+  const { finishSetup } = useSetupProgress();
+
+  return (
+    <Screen
+      plainFooter
+      footer={
+        <Button
+          variant="secondary"
+          label={t('setup.skip')}
+          onPress={finishSetup}
+        />
+      }
+    >
+      <Introduction
+        icon={ShieldCheck}
+        label={t('backup.title')}
+        headline={t('setup.headline')}
+        message={t('setup.message')}
+      />
+      <PasskeyBackupCard />
+      <BackupMethodCard
+        method="code"
+        onCreate={() => navigation.navigate('SetupRecoveryCode')}
+      />
+      <Notice tone="warning" style={styles.warning}>
+        {t('setup.warning')}
+      </Notice>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  warning: { marginTop: 'auto' },
+});
