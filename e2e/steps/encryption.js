@@ -12,7 +12,7 @@ export function skipBackup(page) {
 
 /** Starts on any tab. */
 export async function openBackupSettings(page) {
-  await page.getByRole('tab', { name: t('settings:title') }).click();
+  await page.getByRole('tab', { name: t('navigation:Settings') }).click();
   await page
     .getByRole('button', { name: t('encryption:backup.title') })
     .click();

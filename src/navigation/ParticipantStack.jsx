@@ -9,7 +9,7 @@ import { EncryptionGate, encryptionScreens } from '../features/encryption';
 import { MessagingProvider } from '../features/messaging';
 import { notificationsScreens } from '../features/notifications';
 import { paymentsScreens } from '../features/payments';
-import { settingsScreens } from '../features/settings';
+import { settingsScreens, SignOutButton } from '../features/settings';
 import { ScreenStack } from './ScreenStack';
 
 const SHARED_SCREENS = {
@@ -26,7 +26,7 @@ const SHARED_SCREENS = {
 /** Adds what clients and lawyers share to the `screens` of one role. */
 export function ParticipantStack({ screens }) {
   return (
-    <EncryptionGate>
+    <EncryptionGate signOutButton={<SignOutButton />}>
       <MessagingProvider>
         <CallProvider>
           <ConsultationSync />
