@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from terazi.messaging import views
+
+urlpatterns = [
+    path("consultations/<uuid:consultation_id>/messages", views.MessageListView.as_view()),
+    path("me/unread-messages", views.UnreadThreadListView.as_view()),
+]

@@ -9,6 +9,12 @@ from django.http import Http404
 from rest_framework.exceptions import NotFound, ParseError
 
 from terazi.accounts.models import User
+from terazi.calls.frame_handlers import handle_call_heartbeat, handle_call_signal
+from terazi.messaging.frame_handlers import (
+    handle_message_delivered,
+    handle_message_read,
+    handle_message_send,
+)
 
 WORKER_THREAD_COUNT = 8
 
@@ -20,7 +26,13 @@ class FrameHandler(Protocol):
         """Return the data of the acknowledgement, or raise an APIException."""
 
 
-FRAME_HANDLERS: dict[str, FrameHandler] = {}
+FRAME_HANDLERS: dict[str, FrameHandler] = {
+    "call.heartbeat": handle_call_heartbeat,
+    "call.signal": handle_call_signal,
+    "message.send": handle_message_send,
+    "message.delivered": handle_message_delivered,
+    "message.read": handle_message_read,
+}
 
 # By default Channels runs the synchronous code of all sockets in one thread.
 _executor = ThreadPoolExecutor(WORKER_THREAD_COUNT, thread_name_prefix="socket")

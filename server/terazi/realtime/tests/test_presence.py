@@ -1,4 +1,5 @@
 import pytest
+from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer
 
 from terazi.core.events import get_user_group_name, send_event, serialize_frame
@@ -35,7 +36,7 @@ async def test_heartbeat_of_a_lawyer_is_recorded(lawyer_profile):
     async with open_socket(lawyer_profile.user) as socket:
         await socket.request("presence", {})
 
-    await lawyer_profile.arefresh_from_db()
+    await database_sync_to_async(lawyer_profile.refresh_from_db)()
     assert lawyer_profile.last_seen is not None
 
 
