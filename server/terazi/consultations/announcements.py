@@ -34,6 +34,7 @@ def notify_of_status(consultation: Consultation, *, actor_id: UUID | None) -> No
                 user_id=user_id,
                 kind=_get_status_notification_kind(consultation, user_id),
                 consultation_id=consultation.id,
+                consultation_start=consultation.start,
                 is_read=user_id == actor_id,
             )
             for user_id in consultation.viewer_ids
@@ -44,7 +45,12 @@ def notify_of_status(consultation: Consultation, *, actor_id: UUID | None) -> No
 def notify_participants(consultation: Consultation, kind: NotificationKind) -> None:
     send_notifications(
         [
-            Notification(user_id=user_id, kind=kind, consultation_id=consultation.id)
+            Notification(
+                user_id=user_id,
+                kind=kind,
+                consultation_id=consultation.id,
+                consultation_start=consultation.start,
+            )
             for user_id in consultation.viewer_ids
         ]
     )

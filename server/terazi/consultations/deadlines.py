@@ -15,6 +15,11 @@ REMINDER_LEAD_TIMES = {
 }
 
 
+class Reminder(NamedTuple):
+    kind: NotificationKind
+    at: datetime
+
+
 class Outcome(NamedTuple):
     status: Status
     end_reason: EndReason | None = None
@@ -50,11 +55,19 @@ def get_confirmation_deadline(consultation: Consultation, *, requested_at: datet
     )
 
 
-def get_next_reminder_time(consultation: Consultation, *, after: datetime) -> datetime | None:
+def list_reminders(consultation: Consultation) -> list[Reminder]:
+    """Return the reminders of a confirmed consultation, earliest first, including passed ones."""
     if consultation.status != Status.CONFIRMED:
-        return None
-    reminder_times = (consultation.start - lead_time for lead_time in REMINDER_LEAD_TIMES.values())
-    return next((time for time in reminder_times if time > after), None)
+        return []
+    return [
+        Reminder(kind, consultation.start - lead_time)
+        for kind, lead_time in REMINDER_LEAD_TIMES.items()
+    ]
+
+
+def get_next_reminder_time(consultation: Consultation, *, after: datetime) -> datetime | None:
+    times = (reminder.at for reminder in list_reminders(consultation) if reminder.at > after)
+    return next(times, None)
 
 
 def get_deadline_outcome(consultation: Consultation) -> Outcome:

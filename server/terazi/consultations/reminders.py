@@ -4,7 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from terazi.consultations.announcements import notify_participants
-from terazi.consultations.deadlines import REMINDER_LEAD_TIMES, get_next_reminder_time
+from terazi.consultations.deadlines import get_next_reminder_time, list_reminders
 from terazi.consultations.transitions import lock_consultation
 
 
@@ -18,10 +18,6 @@ def send_due_reminder(*, consultation_id: UUID) -> None:
     consultation.next_reminder_at = get_next_reminder_time(consultation, after=now)
     consultation.save(update_fields=["next_reminder_at"])
 
-    due_kinds = [
-        kind
-        for kind, lead_time in REMINDER_LEAD_TIMES.items()
-        if consultation.start - lead_time <= now < consultation.start
-    ]
-    if due_kinds:
-        notify_participants(consultation, due_kinds[-1])
+    due_reminders = [reminder for reminder in list_reminders(consultation) if reminder.at <= now]
+    if due_reminders and now < consultation.start:
+        notify_participants(consultation, due_reminders[-1].kind)

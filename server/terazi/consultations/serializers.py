@@ -12,6 +12,7 @@ from terazi.consultations.models import Consultation
 from terazi.core.serializers import CamelCaseSerializer
 from terazi.encryption.serializers import PublicKeySerializer
 from terazi.lawyers.choices import Area, ConsultationType, LateCancellationPolicy
+from terazi.notifications.models import NotificationKind
 from terazi.payments.serializers import NullableChoiceField, PaymentSerializer
 
 
@@ -31,6 +32,11 @@ class ConsultationLawyerSerializer(CamelCaseSerializer):
 
 class TimelineEntrySerializer(CamelCaseSerializer):
     status = serializers.ChoiceField(Status.choices)
+    at = serializers.DateTimeField()
+
+
+class ReminderSerializer(CamelCaseSerializer):
+    kind = serializers.ChoiceField(NotificationKind.choices)
     at = serializers.DateTimeField()
 
 
@@ -75,6 +81,12 @@ class ConsultationSerializer(CamelCaseSerializer):
     latest_reschedule_start = serializers.SerializerMethodField()
     join_opens_at = serializers.DateTimeField(allow_null=True)
     closes_at = serializers.DateTimeField()
+    reminders = serializers.SerializerMethodField(help_text="Those that are still to come.")
+
+    @extend_schema_field(ReminderSerializer(many=True))
+    def get_reminders(self, consultation: Consultation) -> list[dict[str, Any]]:
+        reminders = deadlines.list_reminders(consultation)
+        return [reminder._asdict() for reminder in reminders if reminder.at > timezone.now()]
 
     @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(Action.choices)))
     def get_actions(self, consultation: Consultation) -> list[Action]:

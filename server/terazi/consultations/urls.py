@@ -18,5 +18,6 @@ urlpatterns = [
     path("consultations/<uuid:consultation_id>", consultations.ConsultationDetailView.as_view()),
     path("consultations/<uuid:consultation_id>/", include(action_patterns)),
     path("payments", payments.PaymentListView.as_view()),
+    path("payments/<uuid:payment_id>", payments.PaymentDetailView.as_view()),
     path(CALLBACK_PATH, payments.PaymentCallbackView.as_view()),
 ]

@@ -40,6 +40,8 @@ class Notification(models.Model):
     kind = models.TextField(choices=NotificationKind)
     # Not a foreign key, because the consultations app depends on this one.
     consultation_id = models.UUIDField(null=True, blank=True)
+    # The consultation's start when this was created, which tells list entries apart.
+    consultation_start = models.DateTimeField(null=True, blank=True)
     created_at = models.DateTimeField(default=timezone.now)
     is_read = models.BooleanField(default=False)
 

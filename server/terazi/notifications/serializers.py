@@ -10,6 +10,7 @@ class NotificationSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(NotificationKind.choices)
     consultation_id = serializers.UUIDField(allow_null=True)
+    consultation_start = serializers.DateTimeField(allow_null=True)
     created_at = serializers.DateTimeField()
     is_read = serializers.BooleanField()
 

@@ -1,8 +1,10 @@
+from uuid import UUID
+
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
 from rest_framework.exceptions import PermissionDenied
-from rest_framework.generics import ListAPIView
+from rest_framework.generics import ListAPIView, get_object_or_404
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -32,6 +34,15 @@ class PaymentListView(ListAPIView):
 
     def get_queryset(self) -> QuerySet[Payment]:
         return list_statement_entries(user=self.request.user)
+
+
+class PaymentDetailView(APIView):
+    permission_classes = [IsClientOrLawyer]
+
+    @extend_schema(operation_id="getPayment", responses=StatementEntrySerializer)
+    def get(self, request: AuthenticatedRequest, payment_id: UUID) -> Response:
+        payment = get_object_or_404(list_statement_entries(user=request.user), id=payment_id)
+        return Response(StatementEntrySerializer(payment).data)
 
 
 class PaymentCallbackView(APIView):

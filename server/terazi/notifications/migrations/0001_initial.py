@@ -70,6 +70,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("consultation_id", models.UUIDField(blank=True, null=True)),
+                ("consultation_start", models.DateTimeField(blank=True, null=True)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("is_read", models.BooleanField(default=False)),
                 ("push_attempt_count", models.PositiveSmallIntegerField(default=0)),
