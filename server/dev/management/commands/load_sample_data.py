@@ -5,11 +5,14 @@ from django.core.management.base import BaseCommand
 from django.db import transaction
 from django.utils import timezone
 
+from dev.sample_consultations import create_sample_consultation
+from dev.sample_conversation import create_sample_conversation
 from dev.sample_data.accounts import create_lawyer_profile, create_user
 from dev.sample_data.lawyers import LAWYER_NAMES, MAIN_LAWYER_FIELDS, generate_profile_fields
 from dev.sample_data.schedules import EXTENDED_HOURS
 from dev.sample_keys import create_sample_key
 from terazi.accounts.models import Role, User
+from terazi.consultations.choices import Status
 from terazi.lawyers.choices import Area, VerificationStatus
 
 CLIENT_NAMES = (
@@ -25,13 +28,14 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         if User.objects.exists():
             return
-        create_clients()
-        create_main_lawyer()
+        client, *_ = create_clients()
+        lawyer = create_main_lawyer()
         create_directory_lawyers()
         create_applicant()
         create_user(email="verifier@example.com", role=Role.VERIFIER, full_name="Aylin Demir")
         for user in User.objects.exclude(role=Role.VERIFIER):
             create_sample_key(user=user)
+        create_consultations(client=client, lawyer=lawyer)
         self.stdout.write(f"Loaded sample data: user_count={User.objects.count()}")
 
 
@@ -67,3 +71,16 @@ def create_applicant() -> None:
         verification=VerificationStatus.SUBMITTED,
         submitted_at=timezone.now() - timedelta(hours=2),
     )
+
+
+def create_consultations(*, client: User, lawyer: User) -> None:
+    """Create a completed consultation, and an upcoming one that has messages."""
+    participants = {"client": client, "lawyer_id": lawyer.id}
+    afternoon = timezone.now().replace(hour=11, minute=30, second=0, microsecond=0)
+    create_sample_consultation(
+        **participants, status=Status.COMPLETED, start=afternoon - timedelta(days=6)
+    )
+    upcoming_consultation = create_sample_consultation(
+        **participants, status=Status.CONFIRMED, start=afternoon + timedelta(days=4)
+    )
+    create_sample_conversation(consultation=upcoming_consultation)

@@ -29,6 +29,10 @@ export function RequestCard({ consultation }) {
     t(`consultationTypes.${type}.name`),
   ];
 
+  // An answered request stays in the cached list until that list is refetched.
+  if (consultation.status !== 'pending_confirmation') {
+    return null;
+  }
   return (
     <Card>
       <Touchable
