@@ -1,7 +1,4 @@
-import {
-  availabilityScreens,
-  availabilityTabs,
-} from '../features/availability';
+import { availabilityTabs } from '../features/availability';
 import { consultationsTabs } from '../features/consultations';
 import { dashboardTabs } from '../features/dashboard';
 import { profileScreens } from '../features/profile';
@@ -23,7 +20,6 @@ function LawyerTabs() {
 
 const SCREENS = {
   Tabs: LawyerTabs,
-  ...availabilityScreens,
   ...profileScreens,
   ...verificationScreens,
 };
