@@ -1,9 +1,11 @@
 from dataclasses import dataclass
+from email import message_from_bytes, policy
 from typing import Any
 from uuid import UUID, uuid4
 
 import orjson
 import pytest
+from aiosmtpd.controller import Controller
 from django.test import TestCase
 from rest_framework.test import APIClient
 
@@ -64,3 +66,24 @@ def published_events(monkeypatch):
 
     monkeypatch.setattr(events, "send_event", record_event)
     return recorded_events
+
+
+class RecordingSmtpHandler:
+    def __init__(self):
+        self.messages = []
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+
+@pytest.fixture
+def smtp_messages(settings, unused_tcp_port):
+    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+    settings.EMAIL_HOST, settings.EMAIL_PORT = "127.0.0.1", unused_tcp_port
+    settings.EMAIL_USE_TLS = False
+    handler = RecordingSmtpHandler()
+    controller = Controller(handler, hostname=settings.EMAIL_HOST, port=settings.EMAIL_PORT)
+    controller.start()
+    yield handler.messages
+    controller.stop()

@@ -140,6 +140,7 @@ RATE_LIMITS = {
     "codes": (60, timedelta(minutes=1)),
     "codes_per_address": (10, timedelta(hours=1)),
     "keys": (30, timedelta(minutes=1)),
+    "exports": (30, timedelta(minutes=1)),
     "bookings": (120, timedelta(minutes=1)),
     "uploads": (60, timedelta(minutes=1)),
     "socket_frames": (1200, timedelta(minutes=1)),
