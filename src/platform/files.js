@@ -1,1 +1,63 @@
-export {};
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { generateUuid } from '../crypto/random';
+
+const TEMPORARY_DIRECTORY_NAME = 'temporary-files';
+
+function removeIfExists(fileOrDirectory) {
+  if (fileOrDirectory.exists) {
+    fileOrDirectory.delete();
+  }
+}
+
+/** Resolves with `{ uri, remove }`. `name` must be a single path segment. */
+async function createTemporaryFile({ name, bytes }) {
+  const directory = new Directory(
+    Paths.cache,
+    TEMPORARY_DIRECTORY_NAME,
+    generateUuid(),
+  );
+  directory.create({ intermediates: true });
+  const file = new File(directory, name);
+  await file.write(bytes);
+  return { uri: file.uri, remove: () => removeIfExists(directory) };
+}
+
+export const files = {
+  createTemporaryFile,
+
+  removeTemporaryFiles() {
+    removeIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME));
+  },
+
+  /** Resolves with the bytes of the copy that a picker made, and deletes that copy. */
+  async consumePickedFile({ uri }) {
+    const file = new File(uri);
+    try {
+      return await file.bytes();
+    } finally {
+      removeIfExists(file);
+    }
+  },
+
+  /**
+   * Resolves with `{ part, remove }`, where `part` is a value for `FormData`.
+   * React Native streams a file natively, but would copy `bytes` through base64.
+   */
+  async createUploadPart(bytes) {
+    const name = 'content';
+    const { uri, remove } = await createTemporaryFile({ name, bytes });
+    return { part: { uri, name, type: 'application/octet-stream' }, remove };
+  },
+
+  /** Opens the share sheet, and removes the file when the sheet closes. */
+  async shareFile({ name, mimeType, bytes }) {
+    const { uri, remove } = await createTemporaryFile({ name, bytes });
+    try {
+      await shareAsync(uri, { mimeType });
+    } finally {
+      remove();
+    }
+  },
+};

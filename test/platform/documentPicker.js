@@ -1,1 +1,3 @@
-export function createFakeDocumentPicker() {}
+export function createFakeDocumentPicker() {
+  return { pickDocument: jest.fn(async () => null) };
+}

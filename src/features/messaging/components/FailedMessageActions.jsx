@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorKey } from '../../../api/errors';
+import {
+  Button,
+  Column,
+  ConfirmSheet,
+  IconButton,
+  Row,
+  showToast,
+  Text,
+  useSheet,
+} from '../../../components';
+import { useMessagingStores } from '../hooks/useMessagingStores';
+
+/** Says why a message was not sent, and offers to retry, copy or delete it. */
+export function FailedMessageActions({ id, text, errorCode, canSend }) {
+  const { t } = useTranslation('messaging');
+  const { outbox } = useMessagingStores();
+  const deleteSheet = useSheet();
+  const retryMutation = useMutation({
+    mutationFn: () => outbox.setErrorCode(id, null),
+  });
+  const deleteMutation = useMutation({
+    mutationFn: () => outbox.removeEntry(id),
+  });
+  const copyMutation = useMutation({
+    mutationFn: () => setStringAsync(text),
+    onSuccess: () => showToast(t('common:copied')),
+  });
+  const isConsultationClosed = !canSend || errorCode === 'action_not_permitted';
+
+  return (
+    <Column gap="sm" align="flex-end">
+      <Text role="alert" variant="caption" color="danger" align="right">
+        {t(isConsultationClosed ? 'failed.closed' : getErrorKey(errorCode))}
+      </Text>
+      <Row gap="sm">
+        {canSend && (
+          <Button
+            variant="surface"
+            size="small"
+            icon={RotateCw}
+            label={t('common:retry')}
+            onPress={() => retryMutation.mutate()}
+          />
+        )}
+        <IconButton
+          icon={Copy}
+          label={t('common:copy')}
+          onPress={() => copyMutation.mutate()}
+        />
+        <IconButton
+          icon={Trash}
+          label={t('common:delete')}
+          onPress={deleteSheet.open}
+        />
+      </Row>
+      <ConfirmSheet
+        {...deleteSheet.props}
+        destructive
+        title={t('failed.deleteTitle')}
+        message={t('failed.deleteMessage')}
+        confirmLabel={t('failed.deleteConfirm')}
+        loading={deleteMutation.isPending}
+        onConfirm={deleteMutation.mutate}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,10 @@
+/** Returns `enqueueTask(task)`, which runs asynchronous tasks one at a time, in call order. */
+export function createTaskQueue() {
+  let lastTask = Promise.resolve();
+
+  return function enqueueTask(task) {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => {});
+    return result;
+  };
+}
