@@ -108,6 +108,7 @@ export function createConsultation({
     cancellationCostKurus: 0,
     latestRescheduleStart: null,
     staleAt: null,
+    reminders: [],
     actions: [],
     paymentId: PAYMENT_ID,
     payment: createPayment(),

@@ -1,4 +1,19 @@
-import { requestApi, t } from '../support';
+import { createConsultation, requestApi, t } from '../support';
+import { openConsultation } from './consultations';
+
+/** From any tab, opens Book a time for `lawyer` through a declined request, because the lawyer list is shuffled. */
+export async function openBookingAgain(page, { client, lawyer }) {
+  await createConsultation({
+    client,
+    lawyer,
+    status: 'declined',
+    startsInMinutes: 120,
+  });
+  await openConsultation(page, lawyer.fullName, 'past');
+  await page
+    .getByRole('button', { name: t('consultations:detail.bookAgain') })
+    .click();
+}
 
 /** Returns the start times on Book a time or Reschedule. */
 export function getSlots(page) {

@@ -33,10 +33,10 @@ export function expectStatus(page, status) {
   ).toBeVisible();
 }
 
-/** Waits until the payment card shows `state`, a key of `paymentStates`. */
+/** Waits until the payment card shows `state`, a key of `payments:states`. */
 export function expectPaymentState(page, state) {
   return expect(
-    page.getByText(t(`consultations:paymentStates.${state}.label`), {
+    page.getByText(t(`payments:states.${state}.label`), {
       exact: true,
     }),
   ).toBeVisible();

@@ -4,7 +4,7 @@ import { ConsultationsScreen } from './screens/ConsultationsScreen';
 export { CompleteButton } from './components/CompleteButton';
 export { ConsultationCard } from './components/ConsultationCard';
 export { ConsultationSummary } from './components/ConsultationSummary';
-export const ConsultationSync = () => null;
+export { ConsultationSync } from './components/ConsultationSync';
 export { DeadlineBadge } from './components/DeadlineBadge';
 export { NextConsultationCard } from './components/NextConsultationCard';
 export { RequestActions } from './components/RequestActions';

@@ -32,15 +32,13 @@ function renderPayment(fields, user) {
 }
 
 function mockUnpaidOutcome(paymentFields) {
-  mockApi
-    .onPost(PAY_PATH)
-    .reply(
-      200,
-      createConsultation({
-        status: 'payment_pending',
-        payment: createPayment(paymentFields),
-      }),
-    );
+  mockApi.onPost(PAY_PATH).reply(
+    200,
+    createConsultation({
+      status: 'payment_pending',
+      payment: createPayment(paymentFields),
+    }),
+  );
 }
 
 async function pressPay() {

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Text } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { RefundButton } from '../../payments';
+import { getPaymentState, RefundButton } from '../../payments';
 import { useStoreConsultation } from '../hooks/useStoreConsultation';
-import { getPaymentState } from '../utils/consultationState';
 
 /** States what happened to the fee, and lets the lawyer refund it. */
 export function PaymentCard({ consultation }) {
-  const { t } = useTranslation('consultations');
+  const { t } = useTranslation('payments');
   const { formatAmount } = useFormatters();
   const { role } = useCurrentUser();
   const storeConsultation = useStoreConsultation();
@@ -23,10 +22,10 @@ export function PaymentCard({ consultation }) {
         icon={Wallet}
         iconTone="accent"
         title={formatAmount(consultation.feeKurus)}
-        subtitle={t(`paymentStates.${state}.label`)}
+        subtitle={t(`states.${state}.label`)}
       />
       <Text variant="caption" color="textMuted">
-        {t(`paymentStates.${state}.message`, { context: role })}
+        {t(`states.${state}.message`, { context: role })}
       </Text>
       <RefundButton
         consultation={consultation}

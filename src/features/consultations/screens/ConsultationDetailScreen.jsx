@@ -52,7 +52,12 @@ function ConsultationTabs({ consultation, onRefresh }) {
           onConsultationStale={onRefresh}
         />
       )}
-      {tab === 'documents' && <DocumentList consultation={consultation} />}
+      {tab === 'documents' && (
+        <DocumentList
+          consultation={consultation}
+          onConsultationStale={onRefresh}
+        />
+      )}
       {tab === 'details' && (
         <ConsultationDetails
           consultation={consultation}

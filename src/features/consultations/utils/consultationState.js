@@ -1,10 +1,3 @@
-const SETTLEMENT_STATES = {
-  capture: 'capturing',
-  void: 'voiding',
-  refund: 'refunding',
-};
-const PAID_STATUSES = ['authorized', 'captured', 'voided', 'refunded'];
-
 /** Whether the server permits the current user to perform `action` now. */
 export function isActionPermitted(consultation, action) {
   return consultation.actions.includes(action);
@@ -18,14 +11,6 @@ export function hasReachedStatus(consultation, status) {
 /** Whether the consultation is an accepted video or voice call that has not ended. */
 export function hasOpenCall({ type, status }) {
   return type !== 'message' && ['confirmed', 'in_progress'].includes(status);
-}
-
-/** Returns the key under `paymentStates` that describes `payment`, which is null before the first attempt. */
-export function getPaymentState(payment) {
-  if (!PAID_STATUSES.includes(payment?.status)) {
-    return 'unpaid';
-  }
-  return SETTLEMENT_STATES[payment.pendingOperation] ?? payment.status;
 }
 
 /** Returns each timeline entry with its key under `timeline`. A second request is a reschedule. */
