@@ -1,1 +1,3 @@
-export const homeTabs = { Home: () => null };
+import { HomeScreen } from './screens/HomeScreen';
+
+export const homeTabs = { Home: HomeScreen };

@@ -1,0 +1,56 @@
+import { AREAS } from '../../../config/areas.js';
+import {
+  computeProbabilities,
+  listCalibrationFeatures,
+} from './calibration.js';
+import { computeLogits, isKnownWord } from './embedding/embeddingModel.js';
+import { createKeywordScorer } from './keywords/keywordScorer.js';
+import { tokenizeText } from './tokenize.js';
+
+export const MIN_CONFIDENCE = 0.4;
+export const MAX_ALTERNATIVE_COUNT = 2;
+const MIN_ALTERNATIVE_PROBABILITY = 0.002;
+const MIN_ALTERNATIVE_KEYWORD_SCORE = 1;
+
+/** Creates a function that returns the `Evidence` in a text. */
+export function createEvidenceCollector(embedding) {
+  const scoreKeywords = createKeywordScorer(word =>
+    isKnownWord(embedding, word),
+  );
+  return function collectEvidence(text) {
+    const words = tokenizeText(text);
+    return {
+      embeddingLogits: computeLogits(embedding, words),
+      keywordScores: scoreKeywords(words),
+      distinctWordCount: new Set(words).size,
+    };
+  };
+}
+
+/** Turns `Evidence` into `{ area, altAreas, confidence }`. */
+export function decideArea(evidence, coefficients) {
+  const probabilities = computeProbabilities(
+    listCalibrationFeatures(evidence),
+    coefficients,
+  );
+  const candidates = AREAS.map((area, index) => ({
+    area,
+    probability: probabilities[index],
+    keywordScore: evidence.keywordScores[index],
+  })).sort((a, b) => b.probability - a.probability);
+
+  const confidence = candidates[0].probability;
+  const area = confidence >= MIN_CONFIDENCE ? candidates[0].area : null;
+  const altAreas = candidates
+    .filter(
+      candidate =>
+        candidate.area !== area &&
+        (candidate.keywordScore >= MIN_ALTERNATIVE_KEYWORD_SCORE ||
+          (area !== null &&
+            candidate.probability >= MIN_ALTERNATIVE_PROBABILITY)),
+    )
+    .slice(0, MAX_ALTERNATIVE_COUNT)
+    .map(candidate => candidate.area);
+
+  return { area, altAreas, confidence };
+}

@@ -1,0 +1,55 @@
+export const commercial = {
+  decisive: `
+    angel investor, antitrust, articles of association, articles of incorporation,
+    articles of organization, b2b, bill of lading, board of directors, bought a business,
+    business attorney, business entity, business law, business lawyer, business licence,
+    business license, business name, business partner, business partnership, buy a business,
+    cap table, co founder, cofounder, commercial law, companies house, company law,
+    convertible note, copyright, corporate law, corporate veil, distribution agreement, form an llc,
+    franchise agreement, franchisee, franchisor, general partnership, holding company, incoterms,
+    intellectual property, joint stock, joint venture, letter of credit, licensing agreement,
+    limited company, limited liability, limited partnership, merger, open a business,
+    operating agreement, partnership agreement, patent, register a business, register a company,
+    registered agent, sell my business, sell the business, set up a company, share transfer,
+    shareholder, silent partner, start a business, start a company, start an llc,
+    start my own business, stockholder, supply agreement, term sheet, trade mark, trade name,
+    trade registry, trade secret, trademark, unfair competition, uspto, venture capital
+  `,
+  strong: `
+    a client, acquisition, board member, brand name, breach of contract, business account,
+    business broker, business idea, business owner, business plan, buy me out, buyout, bylaws,
+    c corp, capital increase, cease and desist, co owner, commercial use, company director,
+    company name, competitor, consignment, contract law, contractual, copyrighted, corporation,
+    creative commons, crowdfunding, dba, derivative work, dilute, dilution, distributor, dmca,
+    domain name, dropshipping, due diligence, e commerce, earnout, ecommerce, ein, equity,
+    exclusivity, exporter, fair use, fan art, fob, force majeure, founder, franchise, freight,
+    general assembly, gmbh, good standing, governing law, gpl, importer, incorporate, incorporation,
+    indemnification, indemnify, indemnity, infringe, infringement, insider trading, invented,
+    invention, investor, kickstarter, legal entity, letter of intent, liability waiver, licensee,
+    licensing, licensor, llc, llp, logo, ltd, managing member, master services, member of the llc,
+    my app, my business, my client, my company name, my customers, my own company, my product,
+    my website, net 30, new business, non profit, nonprofit, online business, open source,
+    our business, our client, our company, our customers, our product, own a business,
+    parent company, partnership, personal guarantee, piercing, private company, public company,
+    public domain, purchase agreement, purchase order, record label, reseller, royalty,
+    run a business, s corp, saas, securities, sell my company, service agreement, single member,
+    small business, sold my company, sole member, sole proprietor, sole proprietorship, sole trader,
+    start up, startup, statement of work, subsidiary, supplier, third party beneficiary,
+    utility model, vesting, wholesale, wholesaler
+  `,
+  moderate: `
+    arbitration, artwork, assign, board, brand, breach, business, capital, ceo, client, commercial,
+    compliance, confidentiality, consideration, consulting, corporate, delaware, deliverable,
+    director, disclaimer, dissolution, dissolve, dividend, enforceable, entity, etsy, export,
+    fiduciary, firm, freelance, gdpr, import, inc, inventory, invest, investment, invoice,
+    liability, manufacture, merchandise, monetize, nda, non disclosure, own a small, ownership,
+    parody, privacy policy, profit, publish, publisher, resell, revenue, run a small, shares,
+    shipment, shopify, signatory, software, source code, sponsor deal, sponsorship, stake, stock,
+    subcontractor, tender, terms of service, valuation, vendor, venture, void
+  `,
+  weak: `
+    agency, agreement, app, binding, clause, company, content, contract, customers, design,
+    developer, game, goods, licence, license, market, marketing, music, negotiate, parties, partner,
+    party, percent, permit, platform, product, project, sales, sell, trade, website, youtube
+  `,
+};

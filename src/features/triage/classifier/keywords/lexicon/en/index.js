@@ -1,0 +1,11 @@
+export { commercial } from './commercial.js';
+export { consumer } from './consumer.js';
+export { criminal } from './criminal.js';
+export { enforcement } from './enforcement.js';
+export { family } from './family.js';
+export { immigration } from './immigration.js';
+export { inheritance } from './inheritance.js';
+export { labour } from './labour.js';
+export { neutral } from './neutral.js';
+export { tax } from './tax.js';
+export { tenancy } from './tenancy.js';

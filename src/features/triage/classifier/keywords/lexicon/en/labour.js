@@ -1,0 +1,55 @@
+export const labour = {
+  decisive: `
+    2 weeks notice, acas, at will employment, at will state, be fired, been fired, being fired,
+    collective bargaining, constructive discharge, constructive dismissal, department of labor,
+    dept of labor, eeoc, employment agreement, employment attorney, employment contract,
+    employment law, employment lawyer, employment tribunal, final pay, final paycheck, fire me,
+    fired me, flsa, fmla, garden leave, get fired, got fired, holiday pay, hostile work environment,
+    hurt at work, injured at work, kıdem, labor board, labor commissioner, labor law, labour court,
+    labour law, laid off, last paycheck, layoff, made redundant, maternity leave, minimum wage,
+    misclassification, misclassified, mobbing, nlrb, off the clock, osha, overtime, paid time off,
+    parental leave, paternity leave, pto, redundancy, relieving letter, sacked, severance, sick pay,
+    tupe, two weeks notice, unemployment benefits, unemployment claim, unemployment insurance,
+    unfair dismissal, unfairly dismissed, unpaid salary, unpaid wages, vacation pay, wage theft,
+    was fired, work accident, workers comp, workers compensation, workmans comp, workmens comp,
+    workplace injury, wrongful dismissal, wrongful termination, wrongfully terminated
+  `,
+  strong: `
+    annual leave, apprentice, at will, back pay, bereavement, clock in, clock out, co worker, cobra,
+    coworker, cut my hours, demote, demotion, disciplinary, dismissal, dock, docked, drug test,
+    employee, employee handbook, employer, employment, equal pay, erisa, et1, exempt employee,
+    exit interview, fair work, fired, firing, former employer, furlough, get paid for, gratuity,
+    grievance, gross misconduct, handbook, hiring manager, hourly, hours a week, hours per week,
+    hr$, human resources, intern, internship, job abandonment, job application, job description,
+    job interview, job offer, laid me off, last check, lay off, leave of absence, let me go,
+    light duty, lunch break, meal break, medical leave, moonlighting, my boss, my employer,
+    my manager, my pay, my position, my shift, my supervisor, my tips, new hire, no call no show,
+    non compete, non exempt, noncompete, notice pay, notice period, occupational, offer letter,
+    on call, on strike, paid leave, pay cut, pay period, pay raise, pay rise, pay stub, payroll,
+    payslip, paystub, per diem, performance improvement, performance review, place of work, ppe,
+    prevailing wage, probationary, protected class, provident fund, reasonable accommodation,
+    rehire, reinstatement, resign, resignation, rest break, rota, salaried, salary, salary cut, sgk,
+    shop steward, short term disability, sick day, sick leave, sick time, ssp, staffing agency,
+    teaching contract, temp agency, tenure, time and a half, time card, timecard, timesheet,
+    tip pool, travel time, underpaid, unemployment, union, unionize, unpaid hours, unpaid leave,
+    vacation days, vacation time, wage, warn act, whistleblower, whistleblowing, work hours,
+    working hours, working time, workplace, works council, write up, written up, wrote me up,
+    zero hours
+  `,
+  moderate: `
+    401k, accrued, ada$, adjunct, an hour, at work, bartender, been paid, bonus, boss, bully,
+    bullying, cashier, colleague, commission, company policy, crew, day off, days off, discriminate,
+    discrimination, doctors note, dress code, duties, employ, employed, foreman, full time,
+    get paid, gm$, hire, hiring, i work, i worked, independent contractor, ive worked, labor,
+    labour, let go, manager, my hours, my job, not paid, onboarding, part time, pay check, paycheck,
+    per hour, promoted, promotion, quit, recruiter, remote work, resume, retaliate, retaliation,
+    seniority, sexual harassment, shift, staff, stock options, strike, supervisor, terminated,
+    termination, time off, tips, uniform, waiter, waitress, work at, work for, work from home,
+    worked at, worked for, worker, working for
+  `,
+  weak: `
+    benefits, career, company, corporate, department, disability, factory, hours, interview, job,
+    management, nda, nurse, office, paid, pension, position, raise, reference, reimburse,
+    reimbursement, restaurant, role, schedule, suspended, teacher, team, training, warehouse, work
+  `,
+};

@@ -1,0 +1,37 @@
+export const commercial = {
+  decisive: `
+    acentelik, adi ortak, akreditif, ana sözleşme, anonim şirket, asliye ticaret, bayilik,
+    cari hesap, çek$ iptal, distribütör, esas sözleşme, faydalı model, franchise, franchising,
+    haksız rekabet, hisse devir, hisse devr, işletme devr, kar dağıt, kar payı, karşılıksız çek,
+    kıymetli evrak, kollektif şirket, komandit, konşimento, limited, limitet, marka hak,
+    marka tescil, markam, markaya tecavüz, ortaklar kurul, ortaklık sözleşme, ortaklıktan ayrıl,
+    ortaklıktan çık, patent, pay defter, pay devr, pay sahip, sermaye artır, şirket devr,
+    şirket hisse, şirket kur, şirket ortak, şirkete ortak, şirketi devr, şirketi kapat, şirketi kur,
+    şirketin fesh, şirketin ortak, şirketler hukuku, şirkette ortak, tacir, tasarım tescil,
+    ticaret hukuku, ticaret kanun, ticaret mahkeme, ticaret sicil, ticaret unvan, ticari dava,
+    ticari defter, ticari işletme, ticari sır, ttk, türkpatent
+  `,
+  strong: `
+    ajansıyız, alan adı, alt yüklenici, aval$, bilanço, bilgi alma ve inceleme, birleşme, çek$,
+    çeke$, çeki$, çekimiz, çekin$, çekini, çekler, çekte$, ciranta, ciro, cmr$, coğrafi işaret,
+    devral, diğer ortak, e ticaret, fabrikamız, faktoring, fason, faturaya itiraz, fikri hak,
+    fikri mülkiyet, firmam, firmasıyız, genel kurul, girişim, hakediş, hamil$, hammadde, huzur hak,
+    ihraç ettiğ, ihracat, ihya, iki ortak, imza sirkü, imza yetki, irsaliye, isim hak, işletmem,
+    ithalat, kar mahrumiyet, keşide, kobi, kooperatif, kurucu, kurumsal müşteri, leasing, lehtar,
+    lisans sözleşme, logo, ltd, mal sattı, mal teslim, mal verdi, marka başvuru, münhasır,
+    mutabakat, navlun, ortağı, ortağım, ortağıyım, ortağız, ortak ol, ortaklar, ortaklık, pay oran,
+    rakip, rüçhan, şahıs firma, şahıs şirket, sermaye, şirket borç, şirket hesab, şirket müdür,
+    şirketim, şirketiyiz, startup, şti, tahkim, taklit, tasfiye, taşıyıcı, tedarik, telif,
+    teminat mektup, ticaret, toptan, üç ortak, vade fark, yatırımcı, yedek akçe, yönetim kurul
+  `,
+  moderate: `
+    acente, ajans, atölye, bayi, cari, cezai şart, dernek, devir, devret, esnaf, fatura kes,
+    gizlilik sözleşme, hisse, hissedar, imalat, işletme, kafe, konteyner, lisans, mallar, marka,
+    müşterim, ortak, pazaryeri, sevkiyat, şirketin, stok, tescil, ticari, tüzel, unvan, üretici,
+    üretim, yatırım, yazılım, yüklenici
+  `,
+  weak: `
+    fatura, firma, ihale, kar$, makine, müdür, müşteri, proje, sektör, sipariş, şirket, sözleşme,
+    teslim, vade, zarar
+  `,
+};

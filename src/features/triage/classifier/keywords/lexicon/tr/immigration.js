@@ -1,0 +1,31 @@
+export const immigration = {
+  decisive: `
+    6458, 6735, aile birleşim, aile ikamet, çalışma izin, çalışma izn, çifte vatandaş, deport,
+    deport karar, dönem ikamet, geçici koruma, geri gönderme, ggm, giriş yasak, göç idare, göçmen,
+    gönüllü geri dönüş, green card, idari gözetim, ikamet başvuru, ikamet izin, ikamet izn,
+    ikamet kart, ikamet tezkere, iltica, insani ikamet, mavi kart, meşruhatlı, muhaceret, mülteci,
+    öğrenci ikamet, oturma izin, oturma izn, oturum, schengen, şengen, sığınma başvuru,
+    sığınma talep, sığınmacı, sınır dışı, sınır dışı karar, sınırdışı, tahdit, terke davet,
+    turistik ikamet, uluslararası koruma, vatandaşlık, vatandaşlık başvuru, vatansız, vize,
+    vize başvuru, vize red, vize ret, yabancı kimlik, yabancılar hukuku, yabancılar şube,
+    yeşil kart çekiliş, yimer, yol izin, yol izn
+  `,
+  strong: `
+    afgan, ahıska, anlaşmalı evlilik, azeri, başkonsolos, büyükelçi, ç 114, cezayirli,
+    davetiye mektup, duldung, elçilik, faslı, filipinli, filistinli, g 87, göç$, gürcü, ikamet al,
+    ikamet uzat, ikameti, ikametim, inad$, ıraklı, iranlı, kaçağa düş, kaçak durum, kaçak gir,
+    kaçak kal, kaçak yaşı, kaçak yol, kapalı mahalle, kazak uyruk, kırgız, konsolos, mısırlı,
+    moldovalı, n 82, nijeryalı, özbek, pakistanlı, pasaport, refakatsiz, sahte evlilik, sınır kapı,
+    somalili, suriyeli, tunuslu, türk vatandaşı, türkiyede kal, türkiyeye gel, türkiyeye getir,
+    türkiyeye giriş, türkmen, ukraynalı, ülkeden çık, ülkeme, ülkesine, ülkeye giriş, uygur, uyruk,
+    v 87, vize ihlal, yabancı eş, yabancı uyruk, yemenli
+  `,
+  moderate: `
+    apostil, azerbaycan, bulgaristan, denklik, gürcistan, havaliman, ikamet, ırak, iran, kazakistan,
+    moldova, rus$, rusya, sınır$, sınırda, suriye, turist, ukrayna, ülke, vatandaşı, yabancı
+  `,
+  weak: `
+    alman$, almanya, amerika, avrupa, başvuru, fransa, hollanda, ingiltere, kimlik, red$, ret$,
+    tercüme, türkiye, uzatma, yurt dışı, yurtdışı
+  `,
+};

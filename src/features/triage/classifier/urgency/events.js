@@ -1,0 +1,70 @@
+import { EVENT_PATTERNS } from './eventPatterns.js';
+import { joinPatterns } from './patterns.js';
+import { findMentions, getSurroundingText } from './sentences.js';
+
+// Only words that continue the negation may follow it: "did not know he was arrested" is no negation.
+const NEGATION_BEFORE =
+  /\b(?:no|not|never|nobody|no one|noone|neither|nor|without|(?:was|were|is|are|has|have|had|did|does|do)nt) (?:(?:was|were|is|has|have|had|been|be|being|get|got|gotten|received?|made?|under|any|an?|the|ever|yet|even|actually|formally|officially|of us|\w+ or) )*$/;
+const HYPOTHESIS_BEFORE =
+  /\b(?:(?:can|could|would|will|might) (?:i|we|he|she|you|they|someone|a person) (?:\w+ )?(?:be|get)|(?:could|would|might) (?:be|get)|if (?:i|we|he|she|you|someone|a person) (?:ever )?(?:gets?|were)|avoid (?:being|getting)|used to) $/;
+
+// Turkish negates a verb with -ma/-me, and a noun with a following "yok" or "değil".
+const NEGATION_AFTER =
+  /^\w*(?: (?:falan|filan|da|de|henuz|hic|daha|karari|durumu|islemi|(?:veya|ya da) \w+))*(?: (?:yok(?:tu|tur)?\b|degil|soz konusu degil)| (?:al|alin|ol|gel|edil|et|kal|cik|yapil|yasan|veril|ulas|gonderil|gonder|bulun)m(?:[ae](?:di|mis|makta)|[iu]yor))/;
+const NEGATED_VERB = /m(?:[ae](?:di|mis|z\b)|[iu]yor)\w*$/;
+const HYPOTHESIS_AFTER =
+  /^\w*(?: (?:al|gel|cik|edil|ol)\w*)?(?<=[aeiu]r) m[iu]/;
+// "Can güvenliğim yok" is negative in form, and reports danger.
+const NEGATIVE_DANGER_PHRASE = /^can guvenli/;
+
+const YEARS_AGO = joinPatterns([
+  /(?:years?|yrs?|decades?) (?:ago|back)|last year|as a (?:teen|kid|minor|juvenile)|when i was (?:\d\d|young|a )/,
+  /(?:yil|sene)(?:lar|ler)? (?:once|evvel)|gecen (?:yil|sene)/,
+]);
+const YEAR = /\b(?:in (\d{4})\b|(\d{4}) ?(?:[dt][ae]\b|yilinda|senesinde))/;
+const STILL_CURRENT = joinPatterns([
+  /still|since|again|now\b|today|tonight|yesterday|last (?:night|week)|this (?:morning|week)|(?:hours?|days?) ago/,
+  /hala|halen|beri|yine|tekrar|simdi|su ?an|bugun|dun\b|bu (?:sabah|gece|aksam|hafta)|(?:gun|saat) once|\w+yor/,
+]);
+const DATE_CONTEXT_WORD_COUNT = 7;
+
+function isNegated({ text, before, after }) {
+  const lastWord = text.split(' ').at(-1) + after.match(/^\w*/)[0];
+  return (
+    !NEGATIVE_DANGER_PHRASE.test(text) &&
+    (NEGATION_BEFORE.test(before) ||
+      NEGATION_AFTER.test(after) ||
+      NEGATED_VERB.test(lastWord))
+  );
+}
+
+function isHypothetical({ text, before, after }) {
+  return (
+    HYPOTHESIS_BEFORE.test(before) ||
+    HYPOTHESIS_AFTER.test(text.split(' ').at(-1) + after)
+  );
+}
+
+function isLongPast(mention, today) {
+  const context = getSurroundingText(mention, DATE_CONTEXT_WORD_COUNT);
+  const [, englishYear, turkishYear] = context.match(YEAR) ?? [];
+  const isOldYear = Number(englishYear ?? turkishYear) < today.year - 1;
+  return (
+    (isOldYear || YEARS_AGO.test(context)) &&
+    !STILL_CURRENT.test(context + mention.after)
+  );
+}
+
+/** Returns `{ urgency, mention }` for each arrest, danger, notice or lawsuit that `sentence` reports as real. */
+export function findEventSignals(sentence, today) {
+  return Object.entries(EVENT_PATTERNS).flatMap(([urgency, pattern]) =>
+    findMentions(sentence, pattern)
+      .filter(
+        mention =>
+          !isNegated(mention) &&
+          !isHypothetical(mention) &&
+          !isLongPast(mention, today),
+      )
+      .map(mention => ({ urgency, mention })),
+  );
+}

@@ -1,0 +1,99 @@
+import { countDaysUntil, DAYS_PER_WEEK } from './calendar.js';
+import {
+  hasCue,
+  isLimit,
+  isPendingDate,
+  isProceedingDate,
+} from './deadlineCues.js';
+import { compilePattern } from './patterns.js';
+
+const WEEKDAY_NAMES = [
+  'monday|pazartesi',
+  'tuesday|tues|sali',
+  'wednesday|wensday|weds|carsamba',
+  'thursday|thurs|persembe',
+  'friday|fri|cuma',
+  'saturday|cumartesi',
+  'sunday|pazar',
+];
+const WEEKDAY = `(${WEEKDAY_NAMES.join('|')})(?:y?[ae])?\\b`;
+const NEXT_WEEK = '(?:next week|haftaya|(?:gelecek|onumuzdeki) hafta(?:ya)?)';
+
+function parseWeekday(name) {
+  return WEEKDAY_NAMES.findIndex(names => names.split('|').includes(name));
+}
+
+function countDaysUntilNextWeek(today) {
+  return DAYS_PER_WEEK - today.weekday;
+}
+
+/** For an expression that can only mean the future. */
+function isLimitOrCued(mention) {
+  return isLimit(mention) || hasCue(mention);
+}
+
+/**
+ * A vague expression counts as its earliest day, so that no close deadline is missed.
+ *
+ * @type {import('./deadlines.js').TimeRule[]}
+ */
+export const RELATIVE_DAY_RULES = [
+  {
+    // A range such as "Monday to Friday" describes a routine.
+    pattern: compilePattern`\b(?:${WEEKDAY_NAMES.join('|')})(?: to | through | thru | ?- ?|d[ae]n )${WEEKDAY}`,
+    countDays: () => NaN,
+    isDeadline: () => false,
+  },
+  {
+    pattern: compilePattern`\b${NEXT_WEEK} (?:on )?${WEEKDAY}|\b${WEEKDAY} (?:of )?next week`,
+    countDays: ([nameAfter, nameBefore], today) =>
+      countDaysUntilNextWeek(today) + parseWeekday(nameAfter ?? nameBefore),
+    isDeadline: isLimitOrCued,
+  },
+  {
+    pattern: compilePattern`\b(?:(?:this coming|this|next|bu|onumuzdeki|gelecek) )?${WEEKDAY}`,
+    countDays: ([name], today) =>
+      (parseWeekday(name) - today.weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK,
+    isDeadline: isPendingDate,
+  },
+  {
+    pattern: /\b(?:day after tomorrow|obur ?gun\w*|yarindan sonra)\b/g,
+    countDays: () => 2,
+    isDeadline: isLimitOrCued,
+  },
+  {
+    pattern: /\b(?:tom+or+ows?|tmrw?|yarin(?:a|ki)?(?! (?:bir|obur) ?gun))\b/g,
+    countDays: () => 1,
+    isDeadline: isLimitOrCued,
+  },
+  {
+    pattern:
+      /\b(?:today|tonight|midnight|this (?:afternoon|evening)|end of (?:the )?day|bu ?gun|bu (?:aksam|gece)\w*|aksama(?<!sabahtan aksama))\b/g,
+    countDays: () => 0,
+    isDeadline: isProceedingDate,
+  },
+  {
+    pattern:
+      /\b(?:end of (?:the |this )?week|this week(?:end)?|the weekend|bu hafta(?: sonu\w*)?|hafta ?sonuna)\b/g,
+    countDays: (_groups, today) => countDaysUntilNextWeek(today) - 1,
+    isDeadline: isProceedingDate,
+  },
+  {
+    pattern: compilePattern`\b${NEXT_WEEK}\b`,
+    countDays: (_groups, today) => countDaysUntilNextWeek(today),
+    isDeadline: isLimitOrCued,
+  },
+  {
+    pattern:
+      /\b(?:end of (?:the |this )?month|(?:bu )?ay(?:in)? ?sonu(?:na|nda)?)\b/g,
+    countDays: (_groups, today) =>
+      countDaysUntil(today, { month: today.month + 1, day: 0 }),
+    isDeadline: isPendingDate,
+  },
+  {
+    pattern: /\b(?:next month|(?:gelecek|onumuzdeki) ay|ay ?basina)\b/g,
+    countDays: (_groups, today) =>
+      countDaysUntil(today, { month: today.month + 1, day: 1 }),
+    isDeadline: isProceedingDate,
+  },
+];

@@ -1,0 +1,61 @@
+import { normalizeText } from '../tokenize.js';
+
+// A full stop before a digit may end an abbreviation: "Feb. 5".
+const SENTENCE_BOUNDARY = /[!?;\n]|\.\s(?!\d)/;
+const OUTER_PUNCTUATION = /^[("“'‘]+|[)"”'’.,:]+$/g;
+const CONTEXT_LENGTH = 90;
+
+/**
+ * Words that a pattern matched, with the normalized text on each side.
+ *
+ * @typedef {object} Mention
+ * @property {string} text
+ * @property {string} before
+ * @property {string} after
+ * @property {string[]} groups The pattern's capture groups.
+ * @property {{ original: string, normalized: string }} sentence
+ * @property {number} index Where `text` starts in `sentence.normalized`.
+ */
+
+export function splitSentences(text) {
+  return text
+    .split(SENTENCE_BOUNDARY)
+    .map(part => part.trim().replace(/\s+/g, ' '))
+    .filter(Boolean)
+    .map(original => ({ original, normalized: normalizeText(original) }));
+}
+
+/** @returns {Mention[]} */
+export function findMentions(sentence, globalPattern) {
+  const { normalized } = sentence;
+  return Array.from(normalized.matchAll(globalPattern), match => {
+    const [text, ...groups] = match;
+    const { index } = match;
+    const endIndex = index + text.length;
+    return {
+      text,
+      before: normalized.slice(Math.max(0, index - CONTEXT_LENGTH), index),
+      after: normalized.slice(endIndex, endIndex + CONTEXT_LENGTH),
+      groups,
+      sentence,
+      index,
+    };
+  });
+}
+
+/** Returns `mention` with up to `wordCount` words on each side. */
+export function getSurroundingText({ text, before, after }, wordCount) {
+  const wordsBefore = before.split(' ').slice(-wordCount - 1);
+  const wordsAfter = after.split(' ').slice(0, wordCount + 1);
+  return wordsBefore.join(' ') + text + wordsAfter.join(' ');
+}
+
+/** Returns the words of `mention` as the user typed them. Normalization keeps word positions. */
+export function quoteMention({ text, sentence, index }) {
+  const startIndex = sentence.normalized.slice(0, index).split(' ').length - 1;
+  return sentence.original
+    .split(' ')
+    .slice(startIndex, startIndex + text.trim().split(' ').length)
+    .join(' ')
+    .replace(OUTER_PUNCTUATION, '');
+}

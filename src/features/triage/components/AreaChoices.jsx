@@ -1,0 +1,54 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components';
+import { AREAS } from '../../../config/areas';
+import { listAlternativeAreas } from '../utils/issueDraft';
+import { AreaCardList } from './AreaCardList';
+import { AreaPicker } from './AreaPicker';
+
+/** The alternatives to a draft's area, or every area when it has none. `actions` is from `useDraftActions`. */
+export function AreaChoices({ draft, actions }) {
+  const { t } = useTranslation('triage');
+
+  if (draft.area === null) {
+    return (
+      <>
+        <Button
+          label={t('result.undecided.addDetail')}
+          icon={Pencil}
+          variant="secondary"
+          onPress={actions.openEditor}
+        />
+        <AreaCardList
+          label={t('areas.choose')}
+          areas={[...new Set([...draft.altAreas, ...AREAS])]}
+          onSelect={actions.continueWithArea}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      {draft.urgency === 'high' && (
+        <Button
+          label={t('result.urgent.seeOnlineLawyers')}
+          icon={Phone}
+          variant="secondary"
+          onPress={() => actions.openLawyers({ online: true })}
+        />
+      )}
+      <AreaCardList
+        label={t('result.alternatives')}
+        areas={listAlternativeAreas(draft)}
+        onSelect={actions.continueWithArea}
+      />
+      <AreaPicker
+        key={draft.createdAt}
+        initialArea={draft.area}
+        onChange={actions.changeArea}
+      />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  FadeIn,
+  Notice,
+  QueryBoundary,
+  Screen,
+  ScreenHeader,
+} from '../../../components';
+import { AreaChoices } from '../components/AreaChoices';
+import { DeleteDraftButton } from '../components/DeleteDraftButton';
+import { DescriptionSection } from '../components/DescriptionSection';
+import { ResultCard } from '../components/ResultCard';
+import { UrgentHelp } from '../components/UrgentHelp';
+import { useDraftActions } from '../hooks/useDraftActions';
+import { useIssueDraft } from '../hooks/useIssueDrafts';
+
+export function IssueResultScreen({ route, navigation }) {
+  const { draftId } = route.params;
+  const { t } = useTranslation('triage');
+  const draftQuery = useIssueDraft(draftId);
+  const draft = draftQuery.data;
+  const actions = useDraftActions(draft);
+
+  return (
+    <Screen
+      offlineBanner={false}
+      header={
+        <ScreenHeader
+          title={t('result.title')}
+          trailing={
+            <DeleteDraftButton
+              draftId={draftId}
+              onDeleted={navigation.goBack}
+            />
+          }
+        />
+      }
+      footer={
+        draft?.area && (
+          <Button
+            label={t('result.seeLawyers', {
+              area: t(`domain:areas.${draft.area}.shortName`),
+            })}
+            onPress={() => actions.openLawyers()}
+          />
+        )
+      }
+    >
+      <QueryBoundary query={draftQuery}>
+        {() =>
+          draft && (
+            <>
+              <FadeIn>
+                <ResultCard draft={draft} />
+              </FadeIn>
+              {draft.urgency === 'high' && <UrgentHelp />}
+              <Notice tone="info" title={t('result.notAdvice.title')}>
+                {t('result.notAdvice.message')}
+              </Notice>
+              <AreaChoices draft={draft} actions={actions} />
+              <DescriptionSection draft={draft} onEdit={actions.openEditor} />
+            </>
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}
