@@ -19,11 +19,12 @@ export function getServerCommands({ python, host, port, reload }) {
 }
 
 /** Runs `commands` until one of them exits or this process is interrupted. */
-export function runProcesses(commands) {
+export function runProcesses(commands, outputStream = process.stdout) {
   const { result } = concurrently(commands, {
     killOthersOn: ['failure', 'success'],
     prefixColors: ['auto'],
     padPrefix: true,
+    outputStream,
   });
   result.catch(() => {
     process.exitCode = 1;

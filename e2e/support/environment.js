@@ -26,6 +26,7 @@ databaseUrl.pathname = `/${INSTANCE_NAME}`;
 export const SERVER_ENVIRONMENT = {
   DATABASE_URL: databaseUrl.href,
   DATA_DIRECTORY,
+  LOG_LEVEL: 'INFO',
   PUBLIC_URL: SERVER_URL,
   REDIS_KEY_PREFIX: INSTANCE_NAME,
 };
