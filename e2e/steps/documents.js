@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { expect, ROOT_DIRECTORY, t } from '../support';
+import { getButton } from './auth';
 import { getMessage } from './messaging';
 
 export const SAMPLE_PDF = {
@@ -14,9 +15,7 @@ export const SAMPLE_PDF = {
 
 /** From the Messages tab, picks `file` from `source`: `files`, `camera` or `library`. */
 export async function pickFile(page, file, source = 'files') {
-  await page
-    .getByRole('button', { name: t('messaging:composer.attach'), exact: true })
-    .click();
+  await getButton(page, 'messaging:composer.attach').click();
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     page
@@ -27,9 +26,7 @@ export async function pickFile(page, file, source = 'files') {
 }
 
 export function confirmUpload(page) {
-  return page
-    .getByRole('button', { name: t('documents:confirm.send') })
-    .click();
+  return getButton(page, 'documents:confirm.send').click();
 }
 
 /** From the Messages tab, sends SAMPLE_PDF with `overrides`, and waits for its entry in the thread. */
@@ -40,20 +37,16 @@ export async function uploadDocument(page, overrides) {
   await expect(getMessage(page, file.name)).toBeVisible({ timeout: 60_000 });
 }
 
-function getShareButton(page) {
-  return page.getByRole('button', { name: t('common:share'), exact: true });
-}
-
 /** Opens the document `name`, and waits until it is decrypted. */
 export async function openDocument(page, name = SAMPLE_PDF.name) {
   await page.getByRole('button', { name }).click();
-  await expect(getShareButton(page)).toBeVisible({ timeout: 60_000 });
+  await expect(getButton(page, 'common:share')).toBeVisible({
+    timeout: 60_000,
+  });
 }
 
 export function closeDocument(page) {
-  return page
-    .getByRole('button', { name: t('common:back'), exact: true })
-    .click();
+  return getButton(page, 'common:back').click();
 }
 
 /** Opens the document `name`, resolves with its decrypted content, and closes it. */
@@ -61,7 +54,7 @@ export async function readDocument(page, name) {
   await openDocument(page, name);
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getShareButton(page).click(),
+    getButton(page, 'common:share').click(),
   ]);
   const content = readFileSync(await download.path());
   await closeDocument(page);

@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db.models import Q
+from django.db.models import QuerySet
 
 from terazi.accounts.models import User
 from terazi.consultations.models import Consultation
@@ -10,7 +10,7 @@ from terazi.documents.serializers import DocumentSerializer
 
 def export_user_data(*, user: User) -> dict[str, Any]:
     documents = (
-        Document.objects.filter(consultation__in=Consultation.objects.visible_to(user.id))
+        _filter_documents(user)
         .select_related("sender_key", "recipient_key")
         .order_by("uploaded_at")
     )
@@ -18,6 +18,14 @@ def export_user_data(*, user: User) -> dict[str, Any]:
 
 
 def delete_user_data(*, user: User) -> None:
-    """Delete the documents of the consultations whose other participant is already deleted."""
-    consultations = Consultation.objects.visible_to(user.id).filter(Q(client=None) | Q(lawyer=None))
-    Document.objects.filter(consultation__in=consultations).delete()
+    """Delete the user's wrapped keys, and each document whose other participant is deleted too."""
+    for document in _filter_documents(user).select_for_update():
+        document.wrapped_keys.pop(str(user.id), None)
+        if document.wrapped_keys:
+            document.save(update_fields=["wrapped_keys"])
+        else:
+            document.delete()
+
+
+def _filter_documents(user: User) -> QuerySet[Document]:
+    return Document.objects.filter(consultation__in=Consultation.objects.visible_to(user.id))

@@ -1,6 +1,6 @@
 import { getErrorCode } from '../../../api/errors';
 import { generateUuid } from '../../../crypto/random';
-import { createStore } from './createStore';
+import { createStore } from '../../../utils/createStore';
 
 /**
  * Tracks unfinished uploads, which continue while the user is on another screen.

@@ -1,6 +1,6 @@
 import { getServerNow } from '../../../api/serverClock';
 import { generateUuid } from '../../../crypto/random';
-import { createStore } from './createStore';
+import { createStore } from '../../../utils/createStore';
 import { createTaskQueue } from '../utils/createTaskQueue';
 
 const OUTBOX_KEY = 'outbox';

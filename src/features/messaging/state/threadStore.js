@@ -1,4 +1,4 @@
-import { createStore } from './createStore';
+import { createStore } from '../../../utils/createStore';
 import { fetchMessages } from '../api/messagingApi';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { decryptThreadMessage } from '../utils/decryptThreadMessage';
