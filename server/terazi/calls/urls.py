@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from terazi.calls.views import CallJoinListView
+
+urlpatterns = [
+    path("consultations/<uuid:consultation_id>/call-joins", CallJoinListView.as_view()),
+]
