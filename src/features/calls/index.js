@@ -1,2 +1,11 @@
-export const callsScreens = {};
-export const CallProvider = ({ children }) => children;
+import { CallScreen } from './screens/CallScreen';
+import { InstantCallScreen } from './screens/InstantCallScreen';
+import { InstantCallWaitingScreen } from './screens/InstantCallWaitingScreen';
+
+export { CallProvider } from './components/CallProvider';
+
+export const callsScreens = {
+  Call: CallScreen,
+  InstantCall: InstantCallScreen,
+  InstantCallWaiting: InstantCallWaitingScreen,
+};

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { ScreenHeader } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useCounterpart } from '../../consultations';
+
+/** Names the other participant and the booked time, before and after a call. */
+export function CallHeader({ consultation }) {
+  const { t } = useTranslation('domain');
+  const { formatTime } = useFormatters();
+  const { name } = useCounterpart(consultation);
+  const { type, start, end } = consultation;
+  const typeName = t(`consultationTypes.${type}.longName`);
+
+  return (
+    <ScreenHeader
+      title={name}
+      subtitle={`${typeName} · ${formatTime(start)}–${formatTime(end)}`}
+    />
+  );
+}

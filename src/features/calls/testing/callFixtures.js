@@ -1,0 +1,34 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { createConsultation } from '../../../../test/consultationFixtures';
+import { CLIENT_KEY, LAWYER_KEY } from '../../../../test/encryptionFixtures';
+
+/** Returns a consultation that both participants, who have keys, can join now. */
+export function createCallConsultation({
+  startsInMinutes = 0,
+  ...overrides
+} = {}) {
+  const consultation = createConsultation({
+    start: addMinutes(Date.now(), startsInMinutes).toISOString(),
+    actions: ['join'],
+    ...overrides,
+  });
+  return {
+    ...consultation,
+    client: { ...consultation.client, key: CLIENT_KEY },
+    lawyer: { ...consultation.lawyer, key: LAWYER_KEY },
+  };
+}
+
+/** Returns an instant request that has just started to ring. */
+export function createInstantRequest(overrides) {
+  const now = new Date();
+  return createCallConsultation({
+    mode: 'instant',
+    status: 'pending_confirmation',
+    actions: [],
+    timeline: [{ status: 'pending_confirmation', at: now.toISOString() }],
+    confirmationDeadline: addMinutes(now, 1).toISOString(),
+    ...overrides,
+  });
+}

@@ -1,0 +1,46 @@
+import { EncryptionWrapper } from '../../../../test/encryptionFixtures';
+import {
+  CONSULTATION_ID,
+  CONSULTATION_PATH,
+} from '../../../../test/consultationFixtures';
+import { mockApi } from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderScreen';
+import {
+  CLIENT_ID,
+  createUser,
+  LAWYER_ID,
+} from '../../../../test/userFixtures';
+import { CallProvider } from '../components/CallProvider';
+import { createCallConsultation } from './callFixtures';
+import {
+  createFakeCallServer,
+  createTransportRecorder,
+} from './fakeCallServer';
+
+/** Renders `screen` below a `CallProvider` with the fake transport, for the participant with `role`. */
+export async function renderCallScreen(
+  screen,
+  {
+    consultation = createCallConsultation(),
+    role = 'client',
+    params,
+    ...options
+  } = {},
+) {
+  const server = createFakeCallServer();
+  const { Transport, transports } = createTransportRecorder();
+  mockApi.onGet(CONSULTATION_PATH).reply(200, consultation);
+
+  const result = await renderScreen(screen, {
+    user: createUser({ role, id: role === 'client' ? CLIENT_ID : LAWYER_ID }),
+    socket: server.createSocket(role),
+    params: { consultationId: CONSULTATION_ID, ...params },
+    wrapper: ({ children }) => (
+      <EncryptionWrapper>
+        <CallProvider Transport={Transport}>{children}</CallProvider>
+      </EncryptionWrapper>
+    ),
+    ...options,
+  });
+  return { ...result, server, transports };
+}
