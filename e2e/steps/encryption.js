@@ -66,10 +66,15 @@ export async function savePasskey(page) {
 }
 
 /** Starts on Restore. */
-export async function restoreByRecoveryCode(page, recoveryCode) {
+export async function submitRecoveryCode(page, recoveryCode) {
   await getButton(page, 'encryption:restore.code').click();
   await getField(page, 'encryption:methods.code.name').fill(recoveryCode);
   await getButton(page, 'encryption:codeEntry.submit').click();
+}
+
+/** Starts on Restore. */
+export async function restoreByRecoveryCode(page, recoveryCode) {
+  await submitRecoveryCode(page, recoveryCode);
   await expectText(page, 'encryption:restore.restored');
 }
 

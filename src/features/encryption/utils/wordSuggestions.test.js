@@ -1,0 +1,12 @@
+import { suggestWords } from './wordSuggestions';
+
+it.each([
+  ['legal zo', ['zone', 'zoo']],
+  ['legal WİNN', ['winner']],
+  ['legal ab', ['abandon', 'ability', 'able']],
+  ['legal z', []],
+  ['legal ', []],
+  ['legal xq', []],
+])('suggests for "%s" the words %j', (text, expectedWords) => {
+  expect(suggestWords(text)).toEqual(expectedWords);
+});
