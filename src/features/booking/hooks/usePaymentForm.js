@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useUpdateCurrentUser } from '../../../hooks/useUpdateCurrentUser';
+import { fullNameFormSchema } from '../../auth';
 import { usePayConsultation } from '../../consultations';
-import { fullNameSchema } from '../utils/fullNameSchema';
 
 const INLINE_ERROR_META = { showsOwnError: true };
 
@@ -14,7 +14,7 @@ export function usePaymentForm(consultation, { onActionRequired }) {
   const { haptics } = usePlatform();
   const requiresFullName = !useCurrentUser().fullName;
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(fullNameSchema),
+    resolver: zodResolver(fullNameFormSchema),
     defaultValues: { fullName: '' },
   });
   const nameMutation = useUpdateCurrentUser({ meta: INLINE_ERROR_META });

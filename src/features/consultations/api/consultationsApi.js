@@ -19,7 +19,7 @@ export async function fetchConsultation(consultationId) {
 }
 
 /**
- * @param {Schemas['ConsultationCreateRequest']} request
+ * @param {Schemas['CreateConsultationRequest']} request
  * @returns {Promise<Consultation>}
  */
 export async function createConsultation(request) {
@@ -30,7 +30,7 @@ export async function createConsultation(request) {
 /**
  * @param {string} consultationId
  * @param {'pay' | 'confirm' | 'decline' | 'cancel' | 'reschedule' | 'complete'} action
- * @param {Schemas['CancelRequest'] | Schemas['RescheduleRequest']} [body]
+ * @param {Schemas['CancelConsultationRequest'] | Schemas['RescheduleConsultationRequest']} [body]
  * @returns {Promise<Consultation>}
  */
 export async function performConsultationAction(consultationId, action, body) {
