@@ -11,6 +11,7 @@ import {
 } from './e2e/support/environment';
 
 const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu',
   '--use-fake-device-for-media-stream',
   '--allow-loopback-in-peer-connection',
   '--disable-features=WebRtcHideLocalIpsWithMdns',
