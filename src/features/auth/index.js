@@ -24,6 +24,7 @@ export { formatContact } from './utils/contact';
 export {
   contactFormSchema,
   currentPasswordSchema,
+  fullNameFormSchema,
   newPasswordSchema,
 } from './utils/schemas';
 

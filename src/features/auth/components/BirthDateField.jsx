@@ -34,6 +34,7 @@ export function BirthDateField({ form }) {
   function changeText(newText) {
     form.clearErrors('birthDate');
     form.setValue('birthDate', newText, {
+      shouldDirty: true,
       shouldValidate: /\d{4}$/.test(newText),
     });
   }

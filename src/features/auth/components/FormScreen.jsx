@@ -6,6 +6,7 @@ import {
   Screen,
   ScreenHeader,
   Text,
+  UnsavedChangesGuard,
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { SubmitFooter } from './SubmitFooter';
@@ -19,6 +20,7 @@ export function FormScreen({
   headline,
   description,
   submitButton,
+  confirmsDiscard = false,
   children,
 }) {
   return (
@@ -42,6 +44,11 @@ export function FormScreen({
         <Text color="textMuted">{description}</Text>
       </Column>
       {children}
+      {confirmsDiscard && (
+        <UnsavedChangesGuard
+          hasChanges={form.formState.isDirty && !form.isSubmitting}
+        />
+      )}
     </Screen>
   );
 }

@@ -43,6 +43,7 @@ export function SignUpScreen({ navigation }) {
   return (
     <FormScreen
       form={form}
+      confirmsDiscard
       title={t('signUp.title')}
       onBack={() => navigation.popTo('Welcome')}
       headerBelow={
@@ -80,7 +81,7 @@ export function SignUpScreen({ navigation }) {
       <AlternativeAction
         question={t('signUp.hasAccount')}
         label={t('signIn.title')}
-        onPress={() => navigation.navigate('SignIn')}
+        onPress={() => navigation.popTo('SignIn')}
       />
     </FormScreen>
   );

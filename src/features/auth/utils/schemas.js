@@ -7,6 +7,8 @@ import { getContactErrorCode } from './contact';
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const CODE_LENGTH = 6;
+const MAX_FULL_NAME_LENGTH = 100;
+const TWO_WORDS_PATTERN = /\S\s+\S/;
 
 export const UNDER_AGE_ERROR_KEY = 'auth:apiErrors.under_age';
 
@@ -39,6 +41,14 @@ const birthDateSchema = z
   .transform(date => format(date, 'yyyy-MM-dd'));
 
 export const contactFormSchema = z.object({ emailOrPhone: emailOrPhoneSchema });
+
+export const fullNameFormSchema = z.object({
+  fullName: z
+    .string()
+    .trim()
+    .max(MAX_FULL_NAME_LENGTH, 'errors:apiErrors.max_length')
+    .regex(TWO_WORDS_PATTERN, 'auth:validation.fullNameIncomplete'),
+});
 
 export const codeFormSchema = z.object({
   code: z.string().length(CODE_LENGTH, 'auth:validation.codeIncomplete'),

@@ -49,7 +49,7 @@ export async function fetchServerExport() {
   return response.data;
 }
 
-/** @param {Schemas['AccountDeletionRequest']} fields */
+/** @param {import('../../../api/schema').operations['deleteAccount']['requestBody']['content']['application/json']} fields */
 export async function deleteAccount(fields) {
   await apiClient.delete('/me', { data: fields });
 }

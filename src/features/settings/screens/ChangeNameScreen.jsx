@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField, showToast } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useUpdateCurrentUser } from '../../../hooks/useUpdateCurrentUser';
-import { FormScreen, useApiForm } from '../../auth';
-import { nameFormSchema } from '../utils/schemas';
+import { FormScreen, fullNameFormSchema, useApiForm } from '../../auth';
 
 export function ChangeNameScreen({ navigation }) {
   const { t } = useTranslation('settings');
   const { fullName, role } = useCurrentUser();
   const update = useUpdateCurrentUser({ meta: { showsOwnError: true } });
   const form = useApiForm({
-    schema: nameFormSchema,
+    schema: fullNameFormSchema,
     defaultValues: { fullName },
     onSubmit: async values => {
       await update.mutateAsync(values);
@@ -24,6 +23,7 @@ export function ChangeNameScreen({ navigation }) {
   return (
     <FormScreen
       form={form}
+      confirmsDiscard
       title={t('name.title')}
       description={t(`name.description.${role}`)}
       submitButton={{ label: t('common:save') }}
