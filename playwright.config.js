@@ -30,6 +30,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL: PREVIEW_URL,
+    // The default headless shell has no camera or microphone.
+    channel: 'chromium',
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
