@@ -5,9 +5,10 @@ import {
 } from './calibration.js';
 import { computeLogits, isKnownWord } from './embedding/embeddingModel.js';
 import { createKeywordScorer } from './keywords/keywordScorer.js';
+import { LABELS, OFF_TOPIC } from './labels.js';
 import { tokenizeText } from './tokenize.js';
 
-export const MIN_CONFIDENCE = 0.4;
+const MIN_CONFIDENCE = 0.4;
 export const MAX_ALTERNATIVE_COUNT = 2;
 const MIN_ALTERNATIVE_PROBABILITY = 0.002;
 const MIN_ALTERNATIVE_KEYWORD_SCORE = 1;
@@ -27,6 +28,17 @@ export function createEvidenceCollector(embedding) {
   };
 }
 
+/**
+ * Returns the probability of the top area, given that the text is off topic or belongs to one of the areas that
+ * the user would see. Leaving out the others keeps a long story that touches many areas above `MIN_CONFIDENCE`.
+ */
+function computeConfidence(candidates, offTopicProbability) {
+  const totalProbability = candidates
+    .slice(0, 1 + MAX_ALTERNATIVE_COUNT)
+    .reduce((sum, { probability }) => sum + probability, offTopicProbability);
+  return candidates[0].probability / totalProbability;
+}
+
 /** Turns `Evidence` into `{ area, altAreas, confidence }`. */
 export function decideArea(evidence, coefficients) {
   const probabilities = computeProbabilities(
@@ -39,7 +51,10 @@ export function decideArea(evidence, coefficients) {
     keywordScore: evidence.keywordScores[index],
   })).sort((a, b) => b.probability - a.probability);
 
-  const confidence = candidates[0].probability;
+  const confidence = computeConfidence(
+    candidates,
+    probabilities[LABELS.indexOf(OFF_TOPIC)],
+  );
   const area = confidence >= MIN_CONFIDENCE ? candidates[0].area : null;
   const altAreas = candidates
     .filter(

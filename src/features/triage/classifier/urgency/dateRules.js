@@ -1,5 +1,10 @@
 import { countDaysUntil } from './calendar.js';
-import { isLimit, isPast, isPendingDate } from './deadlineCues.js';
+import {
+  hasNearbyProceeding,
+  isLimit,
+  isPast,
+  isPendingDate,
+} from './deadlineCues.js';
 import { compilePattern } from './patterns.js';
 
 const MONTH_NAMES = [
@@ -50,7 +55,12 @@ function countDaysUntilNumericDate([first, second, year], today) {
 /** A future date needs no cue. Without a year, the tense must not place it in an earlier one. */
 function isFutureDate(mention) {
   const hasYear = Boolean(mention.groups.at(-1));
-  return hasYear || isLimit(mention) || !isPast(mention);
+  return (
+    hasYear ||
+    isLimit(mention) ||
+    hasNearbyProceeding(mention) ||
+    !isPast(mention)
+  );
 }
 
 /** @type {import('./deadlines.js').TimeRule[]} */

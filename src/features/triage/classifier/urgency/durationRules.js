@@ -22,7 +22,7 @@ const NUMBER_WORD = Object.keys(NUMBER_WORDS)
   .join('|');
 const NUMBER_WORD_PATTERN = compilePattern`${NUMBER_WORD}`;
 const AMOUNT = `(\\d{1,3}|(?:${NUMBER_WORD})(?:[ -]?(?:${NUMBER_WORD}))?)`;
-const UNIT = `(${Object.keys(DAYS_PER_UNIT).join('|')})s?`;
+const UNIT = `(${Object.keys(DAYS_PER_UNIT).join('|')})(?:s|(?<=is gun)u)?`;
 const DURATION = `${AMOUNT}(?: \\(\\w+\\))?[ -]?(?:(?:more|business|working|calendar|is) )?${UNIT}`;
 const QUALIFIERS =
   '(?:(?:only|just|about|like|another|less than|under|the next) )*';
@@ -38,16 +38,14 @@ function parseAmount(amount) {
     : Number(amount);
 }
 
-function countDays([amount, unit]) {
+function countDays(groups) {
+  const [amount, unit] = groups.filter(Boolean);
   return parseAmount(amount) * DAYS_PER_UNIT[unit];
 }
 
+/** "Within" states a limit by itself, so it needs no cue. */
 function isPendingPeriod(mention) {
-  return (
-    hasCue(mention) &&
-    !isPast(mention) &&
-    !RELATIVE_TO_OTHER_EVENT.test(mention.after)
-  );
+  return !isPast(mention) && !RELATIVE_TO_OTHER_EVENT.test(mention.after);
 }
 
 /**
@@ -62,9 +60,16 @@ export const DURATION_RULES = [
     isDeadline: () => false,
   },
   {
-    pattern: compilePattern`\b${DURATION}(?:[iu]?m(?:[iu]z)?)? (?:left|remaining|to go|kal(?:di|mis)|var)\b(?! (?:of|on my) (?:\w+ )?(?:leave|holiday|vacation|pto))`,
+    pattern: compilePattern`\b${DURATION}(?:[iu]?m(?:[iu]z)?)? (?:left|remain(?:s|ing)?|to go|kal(?:di|mis)|var)\b(?! (?:of|on my) (?:\w+ )?(?:leave|holiday|vacation|pto))`,
     countDays,
-    isDeadline: hasCue,
+    isDeadline: () => true,
+  },
+  {
+    // "The time limit is 7 days", "I have a week.", "son 2 gün"
+    pattern: compilePattern`(?<=\b(?:(?:deadline|limit|period|window|notice|letter|papers?)(?: \w+){0,3} (?:is|says?|of|gives?|allows?)|sure(?:si|m|miz)?(?: sadece)?|icin son) )${DURATION}(?:mus|dur)?\b|(?<=\b(?:have|ive got) ${QUALIFIERS})${DURATION}(?= before| until|[,.]|$)`,
+    countDays,
+    isDeadline: () => true,
+    startsAtNotice: true,
   },
   {
     pattern: compilePattern`(?<=\b(?:gave|given|giving|gives?) (?:(?:me|us|him|her|them) )?${QUALIFIERS})${DURATION}\b(?! (?:off|of|a|per|paid|unpaid|sick|leave|pay|severance|suspension|probation|in jail|notice)\b)`,
@@ -73,7 +78,7 @@ export const DURATION_RULES = [
     startsAtNotice: true,
   },
   {
-    pattern: compilePattern`(?<!\b(?:took|takes?|taken|had|waited|spent) (?:\w+ ){0,2})\b${DURATION} to (?:respond|reply|answer|appeal|object|contest|dispute|pay|leave|move|vacate|get|file|sign|submit|comply|cure|quit|decide|accept|provide|send|return|come up|find|clear|remove)\b`,
+    pattern: compilePattern`(?<!\b(?:took|takes?|taken|had|waited|spent|drove) (?:\w+ ){0,2})\b${DURATION} to (?:respond|reply|answer|appeal|object|contest|dispute|pay|leave|move|vacate|get|file|sign|submit|comply|cure|quit|decide|accept|provide|send|return|come up|find|clear|remove)\b`,
     countDays,
     isDeadline: () => true,
     startsAtNotice: true,
@@ -97,18 +102,18 @@ export const DURATION_RULES = [
     startsAtNotice: true,
   },
   {
-    pattern: compilePattern`\b${DURATION}(?: (?:icinde|icerisinde|zarfinda)|y?[ae] kadar)`,
+    pattern: compilePattern`\b${DURATION}(?: (?:icinde|icerisinde|zarfinda)|y?[ae] kadar|(?<=gun|hafta)d[ae]\b(?! (?:bir|iki|\d)))`,
     countDays,
     isDeadline: isPendingPeriod,
     startsAtNotice: true,
   },
   {
-    pattern: compilePattern`\bin ${QUALIFIERS}${DURATION}\b`,
+    pattern: compilePattern`\bin ${QUALIFIERS}${DURATION}\b|\b${DURATION}e\b`,
     countDays,
-    isDeadline: isPendingPeriod,
+    isDeadline: mention => hasCue(mention) && isPendingPeriod(mention),
   },
   {
-    pattern: compilePattern`\b${DURATION}(?: (?:from (?:now|today)|away|sonra(?:ya)?)|e)\b`,
+    pattern: compilePattern`\b${DURATION} (?:from (?:now|today)|away|sonra(?:ya)?)\b`,
     countDays,
     isDeadline: isProceedingDate,
   },

@@ -13,7 +13,7 @@ const NEGATION_AFTER =
   /^\w*(?: (?:falan|filan|da|de|henuz|hic|daha|karari|durumu|islemi|(?:veya|ya da) \w+))*(?: (?:yok(?:tu|tur)?\b|degil|soz konusu degil)| (?:al|alin|ol|gel|edil|et|kal|cik|yapil|yasan|veril|ulas|gonderil|gonder|bulun)m(?:[ae](?:di|mis|makta)|[iu]yor))/;
 const NEGATED_VERB = /m(?:[ae](?:di|mis|z\b)|[iu]yor)\w*$/;
 const HYPOTHESIS_AFTER =
-  /^\w*(?: (?:al|gel|cik|edil|ol)\w*)?(?<=[aeiu]r) m[iu]/;
+  /^\w*(?: (?:al|gel|cik|edil|ol)\w*)?(?<=[aeiu]r) ?m[iu](?!s)/;
 // "Can güvenliğim yok" is negative in form, and reports danger.
 const NEGATIVE_DANGER_PHRASE = /^can guvenli/;
 

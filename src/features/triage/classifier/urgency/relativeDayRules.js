@@ -1,6 +1,7 @@
 import { countDaysUntil, DAYS_PER_WEEK } from './calendar.js';
 import {
   hasCue,
+  isDemandedDate,
   isLimit,
   isPendingDate,
   isProceedingDate,
@@ -39,8 +40,8 @@ function isLimitOrCued(mention) {
  */
 export const RELATIVE_DAY_RULES = [
   {
-    // A range such as "Monday to Friday" describes a routine.
-    pattern: compilePattern`\b(?:${WEEKDAY_NAMES.join('|')})(?: to | through | thru | ?- ?|d[ae]n )${WEEKDAY}`,
+    // Routines: "Monday to Friday", "her cuma", "cumartesi günleri".
+    pattern: compilePattern`\b(?:${WEEKDAY_NAMES.join('|')})(?: to | through | thru | ?- ?|d[ae]n )${WEEKDAY}|\bher (?!\w+day)${WEEKDAY}|\b${WEEKDAY} gunleri`,
     countDays: () => NaN,
     isDeadline: () => false,
   },
@@ -70,13 +71,13 @@ export const RELATIVE_DAY_RULES = [
     pattern:
       /\b(?:today|tonight|midnight|this (?:afternoon|evening)|end of (?:the )?day|bu ?gun|bu (?:aksam|gece)\w*|aksama(?<!sabahtan aksama))\b/g,
     countDays: () => 0,
-    isDeadline: isProceedingDate,
+    isDeadline: isDemandedDate,
   },
   {
     pattern:
       /\b(?:end of (?:the |this )?week|this week(?:end)?|the weekend|bu hafta(?: sonu\w*)?|hafta ?sonuna)\b/g,
     countDays: (_groups, today) => countDaysUntilNextWeek(today) - 1,
-    isDeadline: isProceedingDate,
+    isDeadline: isDemandedDate,
   },
   {
     pattern: compilePattern`\b${NEXT_WEEK}\b`,

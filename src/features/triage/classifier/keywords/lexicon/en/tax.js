@@ -18,16 +18,23 @@ export const tax = {
     wheres my refund, withholding tax
   `,
   strong: `
-    1031, 1120, 83 b, 941, amt, annual return, as a dependent, as dependents, assessed value,
-    assessor, ato, audit, auditor, charitable deduction, claim me, claimed me, cost basis, cpa, cra,
-    depreciation, earned income, earned income credit, eitc, estimated payments, excise,
-    failure to file, federal return, fica, file jointly, file late, filed jointly, filed late,
-    finanzamt, foreign income, gross income, h r block, homestead exemption, ir35, itemize, itin,
-    joint return, like kind, my return, national insurance, nexus, nil rate band, our return,
-    pass through, paye$, qsbs, remittance basis, rental income, report cash, report income,
-    report the income, retention credit, revenue officer, reverse charge, state return, stepped up,
-    stimulus check, tariff, tax, taxes, tds, turbotax, undeclared, underreported, unfiled,
-    unreported, voluntary disclosure, w 2, w 4, w 8ben, w 9, w2, w4, w9, wash sale, write off
+    1031, 1065, 1098, 1099 misc, 1099 nec, 1099 s, 1120, 3520, 83 b, 8949, 941, adjusted gross,
+    agi$, amend my return, amt, annual exclusion, annual return, appraisal district, as a dependent,
+    as dependents, assessed value, assessor, ato, audit, auditor, cgt, charitable deduction,
+    claim me, claim my child, claim my daughter, claim my son, claimed me, cost basis, cpa, cra,
+    depreciation, early withdrawal, earned income, earned income credit, eitc, enrolled agent,
+    estimated payments, excise, failure to file, federal return, fica, file jointly, file late,
+    filed jointly, filed late, finanzamt, foreign income, form 709, gross income, h r block,
+    havent filed, homestead exemption, hst, ir35, itemize, itin, itr$, joint return, kept my refund,
+    lifetime exemption, like kind, mill rate, millage, my return, national insurance, never filed,
+    nexus, nil rate band, non dom, not collectible, notice of deficiency, our return, pass through,
+    paye$, penalty abatement, permanent establishment, personal allowance, qsbs, recapture,
+    remittance basis, rental income, report cash, report income, report the income,
+    retention credit, revenue officer, reverse charge, schedule e, schedule k, sdlt, state return,
+    stepped up, stimulus check, streamlined procedure, substantial presence, tariff, tax, taxes,
+    tds, transfer pricing, trust fund penalty, trust fund recovery, turbotax, undeclared,
+    underreported, unfiled, unreported, voluntary disclosure, w 2, w 4, w 8ben, w 9, w2, w4, w9,
+    wash sale, write off
   `,
   moderate: `
     1099, accountant, assessment, bitcoin, bookkeeper, business expense, crypto, cryptocurrency,

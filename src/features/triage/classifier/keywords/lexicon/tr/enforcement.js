@@ -11,15 +11,21 @@ export const enforcement = {
     yasal takip, yeddiemin, yedi emin, yediemin
   `,
   strong: `
-    1 4, açık artırma, alacağımı, alacaklı, araç yakalama, aracım bağlan, asıl alacak, avukata ver,
-    avukatlık büro, avukatlık ol, banka borc, bankalara borc, bankaya borc, bloke, bono, borç al,
-    borç para, borç sorgu, borç ver, borçlarım, borçlu, borcu yoktur, borcum, borcunu öde,
-    borcunu verm, derkenar, dörtte bir, dosya hesab, dosya kapan, dosya masraf, dosyayı kapat,
-    e satış, elden borç, findeks, hukuk büro, idari takip, ihtiyati hac, ipotek, kara liste,
-    kart borc, kartı borc, kefalet, kefil, kredi borc, kredi not, maaş kesinti, mal kaçır, muhafaza,
-    müzekkere, ödeme taahhü, ödeyemedi, ödeyemiyor, ödünç, paramı alam, parayı ödemiyor, rehin,
-    rehn, satış talep, senet, tahsil ed, tahsil et, takip aç, takip kesin, takip talep, takipte,
-    temlik, üzerimde mal, üzerime kayıtlı, üzerine kayıtlı, yakalama şerh, yakalamalı
+    1 4, açık artırma, alacağa mahsuben, alacağımı, alacaklı, araç yakalama, aracım bağlan,
+    asgari ödeme, asıl alacak, avukata ver, avukatlık büro, avukatlık ol, banka borc,
+    bankalara borc, bankaya borc, birikim varlık, bloke, bono, borç al, borç para, borç sorgu,
+    borç ver, borç yapılandır, borçlarım, borçlu, borçtan dolayı, borcu için, borcu yoktur,
+    borcu yüzünden, borcum, borcundan dolayı, borcunu öde, borcunu verm, derkenar, dörtte bir,
+    dosya hesab, dosya kapan, dosya masraf, dosyayı kapat, dünya varlık, e satış, ek hesap,
+    elden borç, findeks, geçici mühlet, gecikmiş itiraz, gelecek varlık, haricen öde,
+    haricen tahsil, hesap kat, hukuk büro, icranın geri bırak, idari takip, iflas masa,
+    ihtiyati hac, inkar tazminat, ipotek, kara liste, kart borc, kartı borc, kat ihtar, kefalet,
+    kefil, kesin mühlet, kmh$, komiser heyet, kredi borc, kredi not, maaş kesinti, mal kaçır,
+    mehil vesika, mts$, muacceliyet, muhafaza, müzekkere, ödeme taahhü, ödeyemedi, ödeyemiyor,
+    ödünç, paramı alam, parayı ödemiyor, rehin, rehn, satış avans, satış talep, senet, tahsil ed,
+    tahsil et, takibin iptal, takip aç, takip çıkış, takip dur, takip kesin, takip talep, takipte,
+    tehiri icra, temlik, usulsüz tebli, üzerimde mal, üzerime kayıtlı, üzerine kayıtlı,
+    yakalama şerh, yakalamalı, yenileme emri
   `,
   moderate: `
     alacağı, alacak$, ana para, anapara, borç, çilingir, emekli maaş, faiz, feri, ihale,

@@ -11,14 +11,18 @@ export const immigration = {
     yeşil kart çekiliş, yimer, yol izin, yol izn
   `,
   strong: `
-    afgan, ahıska, anlaşmalı evlilik, azeri, başkonsolos, büyükelçi, ç 114, cezayirli,
-    davetiye mektup, duldung, elçilik, faslı, filipinli, filistinli, g 87, göç$, gürcü, ikamet al,
-    ikamet uzat, ikameti, ikametim, inad$, ıraklı, iranlı, kaçağa düş, kaçak durum, kaçak gir,
-    kaçak kal, kaçak yaşı, kaçak yol, kapalı mahalle, kazak uyruk, kırgız, konsolos, mısırlı,
-    moldovalı, n 82, nijeryalı, özbek, pakistanlı, pasaport, refakatsiz, sahte evlilik, sınır kapı,
-    somalili, suriyeli, tunuslu, türk vatandaşı, türkiyede kal, türkiyeye gel, türkiyeye getir,
-    türkiyeye giriş, türkmen, ukraynalı, ülkeden çık, ülkeme, ülkesine, ülkeye giriş, uygur, uyruk,
-    v 87, vize ihlal, yabancı eş, yabancı uyruk, yemenli
+    90 gün kural, 99 ile başla, afgan, ahıska, ankara anlaşma, anlaşmalı evlilik, azeri,
+    başkonsolos, büyükelçi, ç 114, cezayirli, çıkma izn, davetiye mektup, dublin, duldung, elçilik,
+    faslı, filipinli, filistinli, g 87, geri kabul, göç$, gürcü, ikamet al, ikamet uzat, ikameti,
+    ikametim, ikincil koruma, il göç, inad$, ıraklı, iranlı, istisnai vatandaş, kaçağa düş,
+    kaçak durum, kaçak gir, kaçak kal, kaçak yaşı, kaçak yol, kapalı mahalle, kazak uyruk,
+    kesin dönüş, kırgız, konsolos, mısırlı, moldovalı, n 82, nijeryalı, özbek, pakistanlı, pasaport,
+    refakatsiz, sahte evlilik, şartlı giriş, şartlı mülteci, sınır kapı, somalili, suriyeli,
+    tc vatandaşı ol, tunuslu, türk kimliği, türk soylu, türk vatandaşı, türkiyede kal,
+    türkiyeye gel, türkiyeye getir, türkiyeye giriş, türkmen, üçüncü ülke, ukraynalı, ülkeden çık,
+    ülkeme, ülkesine, ülkeye giriş, uygur, uyruk, v 87, vize ihlal, vize muafiyet, yabancı bakıcı,
+    yabancı çalıştır, yabancı eş, yabancı gelin, yabancı işçi, yabancı öğrenci, yabancı sevgili,
+    yabancı uyruk, yemenli, yukk$
   `,
   moderate: `
     apostil, azerbaycan, bulgaristan, denklik, gürcistan, havaliman, ikamet, ırak, iran, kazakistan,

@@ -7,21 +7,23 @@ export const inheritance = {
     tenkis, tereke, varis, vasiyet, veraset, zümre
   `,
   strong: `
-    altsoy, annem öldü$, annemden kal, babam öldü$, babamdan kal, bana kalır, dedem öldü$,
-    dedemden kal, diğer kardeş, elbirliği, eşim öldü$, gaiplik, hak düş, hayatını kaybet,
-    hayatta iken, hayattayken, hisse iste, ikinci eş, ilk eşinden, intikal, iştirak halinde, izalei,
-    kalan arsa, kalan daire, kalan ev, kalan mal, kalan tarla, kardeşiz, kardeşler arası,
-    kime kalır, malından pay, merhum, müteveffa, muvazaa, öldüğünde, öldüğünü, öldükten,
-    öldükten sonra, ölen$, ölenin, ölmeden, ölümü, ölümünden, ölünce, ölürse, ölürsem, pay al,
-    pay düş, payıma, rahmetli, sağken, sağlığında, taksim, üstsoy, üvey anne, üvey kardeş, vefat,
-    yasal pay
+    altsoy, annem öldü$, annemden kal, art mirasçı, ata mal, atanmış mirasçı, baba mal, babam öldü$,
+    babam ölünce, babamdan kal, bana kalır, dede mal, dedem öldü$, dedemden kal, defter tutulma,
+    diğer kardeş, elbirliği, erkek kardeşime, eşim öldü$, evlatlıktan red, gaiplik, hak düş,
+    hayatını kaybet, hayatta iken, hayattayken, hisse iste, ikinci eş, ilk eşinden, intikal,
+    iştirak halinde, izalei, kalan arsa, kalan daire, kalan ev, kalan mal, kalan tarla, kardeşiz,
+    kardeşler arası, kime kalır, kız çocuklarına, kök muris, malından pay, merhum, miras bırakan,
+    miras taksim, mirasbırakan, mirastan feragat, muhdesat, müteveffa, muvazaa, öldüğünde, öldüğünü,
+    öldükten, öldükten sonra, ölen$, ölenin, ölmeden, ölmeden önce, ölmüş, ölümü, ölümünden, ölünce,
+    ölürse, ölürsem, pay al, pay düş, payıma, paylı mülkiyete, rahmetli, resmi tasfiye, sağken,
+    sağlığında, taksim, üstsoy, üvey anne, üvey kardeş, vefat, vefatından, yasal pay
   `,
   moderate: `
     akli denge, alzheimer, amca, anneanne, arazi, arsa, babaanne, bağış, cenaze, dayım, dede,
     demans, denkleştir, dul$, ecrimisil, fındıklık, gayrimenkul, hak iddia, hak talep, halam, hibe,
-    hisseli, intifa, kadastro, kardeşler, mal kaçır, ninem, ölüm$, parsel, payı$, payım, paylaş,
-    satış göster, tapu, tarla, taşınmaz, teyze, torun, üstüne yap, üvey, üzerine geçir, üzerine yap,
-    yeğen, zeytinlik
+    hisseli, intifa, kadastro, kardeşler, mal kaçır, ninem, ölüm$, önalım, parsel, payı$, payım,
+    paylaş, satış göster, şufa, tapu, tapu iptal, tarla, taşınmaz, teyze, torun, üstüne yap, üvey,
+    üzerine geçir, üzerine yap, yeğen, zeytinlik
   `,
   weak: `
     abim, ablam, annem, babam, evlat, feragat, hisse, hissedar, kardeş, köy$, köyde, kuzen, mallar,

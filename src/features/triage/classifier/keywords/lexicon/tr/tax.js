@@ -10,16 +10,20 @@ export const tax = {
     vergi kaçak, vergi levha, vergi mahkeme, vergi suç, vergi ziya, vuk$
   `,
   strong: `
-    amme alacak, bandrol, beyan ed, beyan et, beyan ver, beyanname, bsmv, ceza ihbarname,
-    düşük göster, e arşiv, e defter, e fatura, e haciz, engelli araç, fiş kes, gecikme zam,
-    gider göster, gider yaz, gümrük, hasılat, iktisap tarih, ilişik kesme, imei kayıt, istisna,
-    kamu alacak, kayıt dışı, mahsup, mali müşavir, maliyeci, maliyede, maliyenin, muafiyet,
-    muhasebeci, randıman, rayiç, serbest meslek, tahakkuk, takdir komisyon, terkin, yazar kasa,
-    yazarkasa, ymm, yoklama
+    amme alacak, amortisman, arızi kazanç, ba bs, bandrol, beyan ed, beyan et, beyan ver, beyanname,
+    bsmv, çevre temizlik, ceza ihbarname, çifte vergi, değerli konut, dijital vergi, düşük göster,
+    düzeltme beyan, düzeltme talep, e arşiv, e defter, e fatura, e haciz, enflasyon düzeltme,
+    engelli araç, esnaf muaf, fiş kes, gayrimenkul sermaye, geçici vergi, gecikme zam, gerçek usul,
+    gider göster, gider yaz, gümrük, hasılat, ihtirazi kayıtla beyan, iktisap tarih, ilan reklam,
+    ilişik kesme, imei kayıt, istisna, kamu alacak, kayıt dışı, koda al, koda gir, mahsup,
+    mali müşavir, maliyeci, maliyede, maliyenin, matrah artır, menkul sermaye, muafiyet, muhasebeci,
+    mükellefiyet, örtülü kazanç, pişmanlıkla, randıman, rayiç, resen terk, serbest meslek, smiyb,
+    tahakkuk, takdir komisyon, terkin, ticari kazanç, transfer fiyat, vergi aff, vergi tekniği,
+    vtr$, yazar kasa, yazarkasa, ymm, yoklama
   `,
   moderate: `
-    beyan, defter, fatura kes, geliri, harç$, harcı, ihbarname, kazanç, kripto, muaf, müfettiş,
-    pos$, resen, şahıs şirket, tecil, yapılandır, youtube
+    beyan, defter, fatura kes, gecikme faiz, geliri, harç$, harcı, ihbarname, kazanç, kripto, muaf,
+    müfettiş, pos$, resen, şahıs şirket, tecil, yapılandır, youtube
   `,
   weak: `
     bağkur, belediye, borsa, ceza kes, döviz, fatura, gelir$, gelirler, gider, inceleme, kapanış,

@@ -7,13 +7,17 @@ export const tenancy = {
     tahliye emri, tahliye ihtar, tahliye taahhü, tahliye talepli
   `,
   strong: `
-    aidat, anahtar teslim, anahtarı teslim, aynı evde otur, çıkmamı ist, çıkmamızı ist, ciro kira,
-    daire sahip, daire tut, daireyi boşalt, demirbaş, dükkanı boşalt, emlakçı, eşyalı, ev$ arkadaş,
-    ev$ tut, evden çık, evi boşalt, evi göster, evi satıyor, evi sattı, evi tut, evimden çık,
-    evin sahip, hava parası, icar, kira, kira öde, kiralanan, kiralık, kiraya ver, kontrat,
-    mal sahip, mecur, mülk sahip, oturacağ, oturacak, oturduğum daire, oturduğum ev, oturduğumuz ev,
-    senedir otur, tahliye, tefe$, tüfe$, üfe$, uzama süre, yeni malik, yıldır otur, yüzde 25,
-    zam oran
+    10 yıllık uzama, aidat, anahtar teslim, anahtarı teslim, aynı evde otur, çatılı işyeri,
+    çık diyor, çıkmamı ist, çıkmamızı ist, ciro kira, daire sahip, daire tut, daireyi boşalt,
+    daireyi kirala, demirbaş, dükkan kirala, dükkanı boşalt, dükkanı kirala, emlakçı, emsal kira,
+    erken tahliye, eşyalı, ev$ arkadaş, ev$ kirala, ev$ tut, evden at, evden çık, evi boşalt,
+    evi göster, evi kirala, evi satıyor, evi sattı, evi tut, evimden çık, evin sahip, güvence bedel,
+    hak ve nesafet, hava parası, hor kullan, icar, işyeri ihtiyac, kira, kira öde, kiralanan,
+    kiralık, kiraya ver, kontrat, konut ihtiyac, konutta ödemeli, makul süre kira, mal sahip, mecur,
+    mülk sahip, olağan kullanım, on yıllık uzama, oturacağ, oturacak, oturduğum daire, oturduğum ev,
+    oturduğumuz ev, rayiç kira, senedir otur, tahliye, tbk 344, tbk 347, tbk 350, tefe$,
+    tevdi mahal, tüfe$, üfe$, uzama süre, yan gider, yeni malik, yeniden kiralama, yıldır otur,
+    yüzde 25, zam oran
   `,
   moderate: `
     alt kat, apart$, apartman, badana, boşalt, boya, dairede$, daireden, dairem, dairenin, daireye,

@@ -1,0 +1,107 @@
+import {
+  applyLinearLayer,
+  createInputs,
+  EMBEDDING_DIMENSION,
+  poolVectors,
+} from '../src/features/triage/classifier/embedding/embeddingModel.js';
+import { lookUpToken } from '../src/features/triage/classifier/embedding/ngrams.js';
+import { LABELS } from '../src/features/triage/classifier/labels.js';
+import {
+  addScaledVector,
+  computeSoftmax,
+} from '../src/features/triage/classifier/vectors.js';
+import { createAugmenter } from './augmentation.mjs';
+import { buildVocabulary } from './vocabulary.mjs';
+
+const EPOCH_COUNT = 6;
+const VECTOR_LEARNING_RATE = 5;
+const LAYER_LEARNING_RATE = 0.001;
+const LEXICON_EXAMPLE_WEIGHT = 0.4;
+const INVERSE_FREQUENCY_EXPONENT = 2.5;
+
+/** Each label starts on an axis of its own, so that the zero vectors get a gradient. */
+function createLinearLayer() {
+  return LABELS.map((_label, labelIndex) => {
+    const weights = new Float64Array(EMBEDDING_DIMENSION);
+    weights[labelIndex] = 1;
+    return { weights, bias: 0 };
+  });
+}
+
+function createCachedLookup(rowsByNgram) {
+  const cache = new Map();
+  return token => {
+    if (!cache.has(token)) {
+      cache.set(token, lookUpToken(token, rowsByNgram));
+    }
+    return cache.get(token);
+  };
+}
+
+/** Takes one step of gradient descent on the cross-entropy of one example. */
+function updateModel({ vectors, linearLayer }, step) {
+  const { inputs, label, stepSize, rowLearningRates } = step;
+  const textVector = poolVectors(vectors, inputs);
+  const probabilities = computeSoftmax(
+    applyLinearLayer(linearLayer, textVector),
+  );
+
+  const vectorUpdate = new Float64Array(EMBEDDING_DIMENSION);
+  linearLayer.forEach((unit, labelIndex) => {
+    const target = LABELS[labelIndex] === label ? 1 : 0;
+    const error = (target - probabilities[labelIndex]) * stepSize;
+    addScaledVector(vectorUpdate, unit.weights, error);
+    addScaledVector(unit.weights, textVector, error * LAYER_LEARNING_RATE);
+    unit.bias += error * LAYER_LEARNING_RATE;
+  });
+
+  for (const { rows, weight } of inputs) {
+    for (const row of rows) {
+      const offset = row * EMBEDDING_DIMENSION;
+      const scale = weight * rowLearningRates[row];
+      for (let index = 0; index < EMBEDDING_DIMENSION; index += 1) {
+        vectors[offset + index] += vectorUpdate[index] * scale;
+      }
+    }
+  }
+}
+
+/** Trains n-gram vectors and a linear layer by stochastic gradient descent, on freshly augmented examples. */
+export function trainEmbedding({ corpusExamples, lexiconExamples }, random) {
+  const { rowsByNgram, inverseFrequencies } = buildVocabulary({
+    corpusExamples,
+    lexiconExamples,
+  });
+  // Frequent n-grams learn slowly, which has the effect of TF-IDF weighting.
+  const rowLearningRates = inverseFrequencies.map(
+    inverseFrequency =>
+      VECTOR_LEARNING_RATE * inverseFrequency ** INVERSE_FREQUENCY_EXPONENT,
+  );
+  const model = {
+    rowsByNgram,
+    vectors: new Float32Array(rowsByNgram.size * EMBEDDING_DIMENSION),
+    linearLayer: createLinearLayer(),
+  };
+  const findToken = createCachedLookup(rowsByNgram);
+  const augmentWords = createAugmenter(corpusExamples, random);
+  const weightedExamples = [
+    ...corpusExamples.map(example => ({ example, weight: 1 })),
+    ...lexiconExamples.map(example => ({
+      example,
+      weight: LEXICON_EXAMPLE_WEIGHT,
+    })),
+  ];
+
+  for (let epoch = 0; epoch < EPOCH_COUNT; epoch += 1) {
+    const decay = 1 - epoch / EPOCH_COUNT;
+    for (const { example, weight } of random.shuffleItems(weightedExamples)) {
+      updateModel(model, {
+        inputs: createInputs(augmentWords(example), findToken),
+        label: example.label,
+        stepSize: weight * decay,
+        rowLearningRates,
+      });
+    }
+  }
+  return model;
+}
