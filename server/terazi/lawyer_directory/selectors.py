@@ -1,7 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Q, QuerySet, TextField
+from django.db.models.functions import Cast
 from django.shortcuts import get_object_or_404
 
 from terazi.consultations.availability import get_online_condition
@@ -37,8 +38,13 @@ def filter_lawyers(
 
 def list_lawyer_summaries(lawyers: QuerySet[LawyerProfile]) -> list[dict[str, Any]]:
     """Return rows in the shape of LawyerSummarySerializer, which is too slow for thousands."""
-    rows = lawyers.annotate(is_online=get_online_condition()).values_list(
-        "pk", "display_name", "photo_id", "areas", "city", "languages",
+    # The ids are read as text, which avoids creating thousands of UUID objects.
+    rows = lawyers.annotate(
+        id_text=Cast("pk", TextField()),
+        photo_id_text=Cast("photo_id", TextField()),
+        is_online=get_online_condition(),
+    ).values_list(
+        "id_text", "display_name", "photo_id_text", "areas", "city", "languages",
         "video_fee_kurus", "voice_fee_kurus", "message_fee_kurus", "is_online",
     )  # fmt: skip
     return [
@@ -50,7 +56,7 @@ def list_lawyer_summaries(lawyers: QuerySet[LawyerProfile]) -> list[dict[str, An
             "city": city,
             "languages": languages,
             "fees": {"video": video, "voice": voice, "message": message},
-            "online": bool(is_online),
+            "online": is_online,
         }
         for pk, name, photo_id, areas, city, languages, video, voice, message, is_online in rows
     ]

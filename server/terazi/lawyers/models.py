@@ -13,7 +13,9 @@ from terazi.lawyers.choices import Area, LateCancellationPolicy, PhotoSize, Veri
 IS_VERIFIED = Q(verification=VerificationStatus.VERIFIED)
 
 
-def get_photo_url(photo_id: uuid.UUID | None, size: PhotoSize = PhotoSize.THUMBNAIL) -> str | None:
+def get_photo_url(
+    photo_id: uuid.UUID | str | None, size: PhotoSize = PhotoSize.THUMBNAIL
+) -> str | None:
     """Return the path relative to the API address. `reverse` is too slow for 5,000 list rows."""
     return f"/lawyer-photos/{photo_id}/{size}" if photo_id else None
 

@@ -66,6 +66,18 @@ def revoke_verification(*, verifier: User, lawyer_id: UUID, reason: str) -> None
     _record_decision(profile, verifier, DecisionOutcome.REVOKED)
 
 
+def create_decision(*, profile: LawyerProfile, verifier: User, outcome: DecisionOutcome) -> None:
+    profile.decisions.create(
+        verifier=verifier,
+        outcome=outcome,
+        reason=profile.reject_reason,
+        display_name=profile.display_name,
+        bar_association=profile.bar_association,
+        registry_no=profile.registry_no,
+        search_text=fold_text(f"{profile.display_name} {profile.registry_no}"),
+    )
+
+
 def _lock_application(lawyer_id: UUID) -> LawyerProfile:
     return get_object_or_404(list_applications().select_for_update(no_key=True), pk=lawyer_id)
 
@@ -101,13 +113,5 @@ def _save_as_rejected(profile: LawyerProfile, reason: str) -> None:
 
 
 def _record_decision(profile: LawyerProfile, verifier: User, outcome: DecisionOutcome) -> None:
-    profile.decisions.create(
-        verifier=verifier,
-        outcome=outcome,
-        reason=profile.reject_reason,
-        display_name=profile.display_name,
-        bar_association=profile.bar_association,
-        registry_no=profile.registry_no,
-        search_text=fold_text(f"{profile.display_name} {profile.registry_no}"),
-    )
+    create_decision(profile=profile, verifier=verifier, outcome=outcome)
     notify_user(user_id=profile.pk, kind=NOTIFICATION_KINDS[outcome])

@@ -2,5 +2,4 @@ import { AvailabilityScreen } from './screens/AvailabilityScreen';
 
 export { useAvailabilityQuery } from './hooks/useAvailability';
 
-export const availabilityScreens = {};
 export const availabilityTabs = { Availability: AvailabilityScreen };

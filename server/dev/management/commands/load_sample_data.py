@@ -14,6 +14,9 @@ from dev.sample_keys import create_sample_key
 from terazi.accounts.models import Role, User
 from terazi.consultations.choices import Status
 from terazi.lawyers.choices import Area, VerificationStatus
+from terazi.lawyers.models import LawyerProfile
+from terazi.verification.models import DecisionOutcome
+from terazi.verification.services import create_decision
 
 CLIENT_NAMES = (
     "Deniz Arslan", "Selin Yıldız", "Burak Çelik", "Ece Koç", "Mert Aydoğan",
@@ -32,7 +35,7 @@ class Command(BaseCommand):
         lawyer = create_main_lawyer()
         create_directory_lawyers()
         create_applicant()
-        create_user(email="verifier@example.com", role=Role.VERIFIER, full_name="Aylin Demir")
+        create_verifier()
         for user in User.objects.exclude(role=Role.VERIFIER):
             create_sample_key(user=user)
         create_consultations(client=client, lawyer=lawyer)
@@ -71,6 +74,14 @@ def create_applicant() -> None:
         verification=VerificationStatus.SUBMITTED,
         submitted_at=timezone.now() - timedelta(hours=2),
     )
+
+
+def create_verifier() -> None:
+    verifier = create_user(
+        email="verifier@example.com", role=Role.VERIFIER, full_name="Aylin Demir"
+    )
+    for profile in LawyerProfile.objects.verified():
+        create_decision(profile=profile, verifier=verifier, outcome=DecisionOutcome.APPROVED)
 
 
 def create_consultations(*, client: User, lawyer: User) -> None:
