@@ -20,6 +20,11 @@ class DomainError(exceptions.APIException):
     status_code: int = status.HTTP_409_CONFLICT
 
 
+class IdConflictError(DomainError):
+    default_code = "id_conflict"
+    default_detail = "The client-generated id belongs to another object."
+
+
 class ErrorFormatter(ExceptionFormatter):
     def get_errors(self) -> list[Error]:
         errors = super().get_errors()

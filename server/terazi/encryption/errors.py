@@ -13,11 +13,6 @@ class ReauthenticationRequiredError(DomainError):
     default_detail = "Replacing a key or a backup requires the `reauthentication` field."
 
 
-class IdConflictError(DomainError):
-    default_code = "id_conflict"
-    default_detail = "The `id` belongs to another object."
-
-
 class KeyTransferNotFoundError(DomainError):
     status_code = status.HTTP_404_NOT_FOUND
     default_code = "key_transfer_not_found"

@@ -8,8 +8,9 @@ from django.shortcuts import get_object_or_404
 
 from terazi.accounts.codes import reauthenticate_user
 from terazi.accounts.models import User
+from terazi.core.errors import IdConflictError
 from terazi.core.events import publish_event
-from terazi.encryption.errors import IdConflictError, ReauthenticationRequiredError
+from terazi.encryption.errors import ReauthenticationRequiredError
 from terazi.encryption.fields import encode_base64
 from terazi.encryption.models import EncryptionKey, KeyBackup
 from terazi.encryption.selectors import require_current_key

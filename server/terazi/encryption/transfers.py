@@ -6,7 +6,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from terazi.accounts.models import Device, User
-from terazi.encryption.errors import IdConflictError, KeyTransferUsedError
+from terazi.core.errors import IdConflictError
+from terazi.encryption.errors import KeyTransferUsedError
 from terazi.encryption.models import KEY_TRANSFER_LIFETIME, KeyTransfer
 from terazi.encryption.selectors import get_key_transfer, require_current_key
 
