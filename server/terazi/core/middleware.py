@@ -14,7 +14,7 @@ logger = logging.getLogger("terazi.access")
 
 
 class RequestMetadataMiddleware:
-    """Assigns the request id, writes the access log and reports the server's clock."""
+    """Assigns the request id, sets the headers of every response and writes the access log."""
 
     async_capable = True
     sync_capable = False
@@ -30,6 +30,8 @@ class RequestMetadataMiddleware:
         response = await self.get_response(request)
         response["X-Request-Id"] = request_id
         response["X-Server-Time"] = round(time.time() * 1000)
+        # A phone's HTTP cache would keep responses on disk, unencrypted and past sign-out.
+        response.setdefault("Cache-Control", "no-store")
         logger.info(
             "method=%s path=%s status=%d duration_ms=%.1f",
             request.method,

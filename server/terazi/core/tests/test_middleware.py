@@ -11,6 +11,10 @@ def test_response_reports_server_time_in_epoch_milliseconds(create_api_client, t
     assert int(response["X-Server-Time"]) == now.timestamp() * 1000
 
 
+def test_response_is_not_cacheable_by_default(create_api_client):
+    assert create_api_client().get("/me")["Cache-Control"] == "no-store"
+
+
 def test_unknown_path_answers_with_the_standard_error_shape(create_api_client):
     response = create_api_client().get("/unknown")
 

@@ -64,9 +64,9 @@
   <dt>National ID and bar card photos</dt>
   <dd>90 days after the decision, or 90 days after upload when there is no decision. Deleting the account removes them at once.</dd>
   <dt>Consultation and payment records</dt>
-  <dd>10 years, as commercial records. Deleting your account removes their link to you.</dd>
+  <dd>10 years, as commercial records, and after that only while either participant has an account. Deleting your account removes their link to you.</dd>
   <dt>Encrypted messages and documents</dt>
-  <dd>Until both participants have deleted their accounts, and no longer than the consultation record.</dd>
+  <dd>Until both participants have deleted their accounts.</dd>
   <dt>Public key</dt>
   <dd>It stays after deletion, with no link to you, because the other participant needs it to read the conversation.</dd>
 </dl>

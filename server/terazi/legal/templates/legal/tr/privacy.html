@@ -64,9 +64,9 @@
   <dt>Kimlik kartı ve baro kimliği fotoğrafları</dt>
   <dd>Karardan itibaren 90 gün; karar verilmemişse yüklemeden itibaren 90 gün. Hesap silinince hemen kaldırılır.</dd>
   <dt>Görüşme ve ödeme kayıtları</dt>
-  <dd>Ticari kayıt olarak 10 yıl. Hesabınızı sildiğinizde sizinle bağlantısı kaldırılır.</dd>
+  <dd>Ticari kayıt olarak 10 yıl; sonrasında yalnızca taraflardan birinin hesabı açık kaldığı sürece. Hesabınızı sildiğinizde sizinle bağlantısı kaldırılır.</dd>
   <dt>Şifreli mesajlar ve belgeler</dt>
-  <dd>İki taraf da hesabını silene kadar ve en fazla görüşme kaydı saklandığı sürece.</dd>
+  <dd>İki taraf da hesabını silene kadar.</dd>
   <dt>Açık anahtar</dt>
   <dd>Diğer tarafın yazışmayı okuyabilmesi için, hesap silindikten sonra sizinle bağlantısı olmadan kalır.</dd>
 </dl>
