@@ -32,13 +32,14 @@ function useCalendarLocale() {
 
 /**
  * A card with one month at a time, from `minDate` to `maxDate`. All dates are `yyyy-MM-dd` strings.
- * With `availableDates`, those days are highlighted and no other day can be pressed.
+ * With `availableDates`, no other day can be pressed. `highlightedDates` have a gold circle.
  */
 export function Calendar({
   minDate,
   maxDate,
   initialDate = minDate,
   availableDates,
+  highlightedDates = availableDates,
   selectedDates,
   onDayPress,
 }) {
@@ -46,7 +47,14 @@ export function Calendar({
 
   return (
     <CalendarContext
-      value={{ minDate, maxDate, availableDates, selectedDates, onDayPress }}
+      value={{
+        minDate,
+        maxDate,
+        availableDates,
+        highlightedDates,
+        selectedDates,
+        onDayPress,
+      }}
     >
       <Card style={styles.card}>
         <MonthGrid

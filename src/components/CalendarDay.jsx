@@ -12,11 +12,18 @@ import { Touchable } from './Touchable';
 export function CalendarDay({ date: { dateString, day } }) {
   const styles = useStyles(createStyles);
   const { formatLongDate } = useFormatters();
-  const { minDate, maxDate, availableDates, selectedDates, onDayPress } =
-    useContext(CalendarContext);
-  const isAvailable = availableDates?.includes(dateString);
+  const {
+    minDate,
+    maxDate,
+    availableDates,
+    highlightedDates,
+    selectedDates,
+    onDayPress,
+  } = useContext(CalendarContext);
+  const isHighlighted = highlightedDates?.includes(dateString);
   const isEnabled =
-    isAvailable ?? (dateString >= minDate && dateString <= maxDate);
+    availableDates?.includes(dateString) ??
+    (dateString >= minDate && dateString <= maxDate);
   const isSelected = selectedDates.includes(dateString);
 
   return (
@@ -31,7 +38,7 @@ export function CalendarDay({ date: { dateString, day } }) {
       <View
         style={[
           styles.circle,
-          isAvailable && styles.available,
+          isHighlighted && styles.highlighted,
           isSelected && styles.selected,
         ]}
       >
@@ -64,6 +71,6 @@ const createStyles = ({ colors }) =>
       borderRadius: radii.pill,
       overflow: 'hidden',
     },
-    available: { backgroundColor: colors.accentSurface },
+    highlighted: { backgroundColor: colors.accentSurface },
     selected: { backgroundColor: colors.primary },
   });

@@ -1,15 +1,16 @@
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
-  Column,
   FadeIn,
   Headline,
   QueryBoundary,
   Rings,
   Screen,
 } from '../../../components';
+import { spacing } from '../../../theme';
 import {
   ConsultationSummary,
   StatusCard,
@@ -43,11 +44,9 @@ export function BookingRequestedScreen({ route, navigation }) {
         </>
       }
     >
-      <FadeIn>
-        <Column gap="sm">
-          <Rings icon={Send} size={132} />
-          <Headline align="center">{t('requested.title')}</Headline>
-        </Column>
+      <FadeIn style={styles.illustration}>
+        <Rings icon={Send} size={148} />
+        <Headline align="center">{t('requested.title')}</Headline>
       </FadeIn>
       <QueryBoundary query={query}>
         {consultation => (
@@ -60,3 +59,7 @@ export function BookingRequestedScreen({ route, navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { gap: spacing.lg, paddingVertical: spacing.md },
+});
