@@ -36,6 +36,11 @@ export function CallProvider({ Transport = WebRtcTransport, children }) {
     [insets, isMinimized],
   );
 
+  function clearActiveSession() {
+    // Another call may already have taken its place.
+    setActiveSession(current => (current === activeSession ? null : current));
+  }
+
   return (
     <CallContext value={context}>
       <SafeAreaInsetsContext value={screenInsets}>
@@ -46,7 +51,7 @@ export function CallProvider({ Transport = WebRtcTransport, children }) {
           key={activeSession.consultationId}
           session={activeSession}
           isMinimized={isMinimized}
-          onEnded={() => setActiveSession(null)}
+          onEnded={clearActiveSession}
         />
       )}
       {role === 'lawyer' && <IncomingCallListener />}

@@ -23,8 +23,11 @@ export function IncomingCall({ consultation }) {
   const navigation = useNavigation();
   const { callAudio } = usePlatform();
   const hasExpired = useHasPassed(consultation.confirmationDeadline);
-  const declineMutation = useDeclineConsultation();
+  const declineMutation = useDeclineConsultation({
+    meta: { showsOwnError: true },
+  });
   const confirmMutation = useConfirmConsultation({
+    meta: { showsOwnError: true },
     onSuccess: ({ id }) =>
       navigation.navigate('Call', { consultationId: id, autoJoin: true }),
   });

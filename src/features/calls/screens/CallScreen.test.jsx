@@ -73,7 +73,7 @@ describe('before joining', () => {
   it('opens the settings when the microphone is denied', async () => {
     const { platform } = await renderWithDeniedPermission('microphone');
 
-    await pressControl('Open settings');
+    await pressControl('Open Settings');
 
     expect(platform.webrtc.openPermissionSettings).toHaveBeenCalled();
   });

@@ -1,4 +1,5 @@
 import { CodedError, getErrorCode } from '../../../api/errors';
+import { isCaptureActive } from './captureDevice';
 import { createRemotePeer } from './remotePeer';
 import { createSignalChannel } from './signalChannel';
 
@@ -72,7 +73,7 @@ export function createCallConnection({
 
   function publishLocalMedia() {
     const { isMuted, isAudioOnly, camera } = localMedia.getState();
-    const isCameraOn = camera.status === 'on';
+    const isCameraOn = isCaptureActive(camera);
     channel.publishState({ media: { isMuted, isAudioOnly, isCameraOn } });
   }
 

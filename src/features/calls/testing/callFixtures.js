@@ -22,12 +22,14 @@ export function createCallConsultation({
 
 /** Returns an instant request that has just started to ring. */
 export function createInstantRequest(overrides) {
-  const now = new Date();
+  const now = Date.now();
   return createCallConsultation({
     mode: 'instant',
     status: 'pending_confirmation',
     actions: [],
-    timeline: [{ status: 'pending_confirmation', at: now.toISOString() }],
+    timeline: [
+      { status: 'pending_confirmation', at: new Date(now).toISOString() },
+    ],
     confirmationDeadline: addMinutes(now, 1).toISOString(),
     ...overrides,
   });
