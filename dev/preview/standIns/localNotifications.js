@@ -1,14 +1,20 @@
-const STORAGE_KEY = 'localNotifications';
-
-/** Shows nothing. It writes the schedule to localStorage, where a developer or a test can read it. */
+/**
+ * Shows nothing. In localStorage, `localNotifications` holds the schedule, and
+ * `notificationPermission` simulates a permission status other than `granted`.
+ */
 export const localNotifications = {
-  getPermissionStatus: async () => 'granted',
-  requestPermission: async () => {},
-  requestExactTiming: async () => {},
+  getPermissionStatus: async () =>
+    localStorage.getItem('notificationPermission') ?? 'granted',
+  requestPermission: grantPermission,
+  requestExactTiming: grantPermission,
   async replaceScheduled(notifications) {
-    localStorage.setItem(STORAGE_KEY, JSON.stringify(notifications));
+    localStorage.setItem('localNotifications', JSON.stringify(notifications));
   },
   dismissDelivered: async () => {},
   takeLaunchPayload: async () => null,
   addPressListener: () => () => {},
 };
+
+async function grantPermission() {
+  localStorage.removeItem('notificationPermission');
+}

@@ -14,7 +14,9 @@ from terazi.consultations.errors import (
 )
 from terazi.consultations.models import Consultation
 from terazi.consultations.policies import require_action
+from terazi.consultations.selectors import get_consultation
 from terazi.consultations.transitions import (
+    apply_passed_deadlines,
     lock_consultation,
     lock_own_consultation,
     save_and_publish,
@@ -32,7 +34,10 @@ logger = logging.getLogger(__name__)
 def pay_for_consultation(*, consultation_id: UUID, user_id: UUID) -> Consultation:
     """Request the authorization. The gateway's outcome is the status of the result's payment."""
     with transaction.atomic():
-        consultation = lock_own_consultation(consultation_id, user_id=user_id)
+        consultation = get_consultation(
+            consultation_id=consultation_id, user_id=user_id, for_update=True
+        )
+        apply_passed_deadlines(consultation)
         if consultation.requested_at and consultation.status in OPEN_STATUSES:
             return consultation
         payment = _prepare_payment(consultation, user_id)

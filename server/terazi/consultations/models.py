@@ -20,6 +20,15 @@ IS_OPEN = Q(status__in=OPEN_STATUSES)
 RESERVED_RANGE = Func(
     "start", "reserved_until", function="TSTZRANGE", output_field=DateTimeRangeField()
 )
+PARTICIPANT_COLUMNS = (
+    "client__full_name",
+    "client__current_key__public_key",
+    "lawyer__display_name",
+    "lawyer__photo_id",
+    "lawyer__bar_association",
+    "lawyer__user__id",
+    "lawyer__user__current_key__public_key",
+)
 
 
 class ConsultationQuerySet(models.QuerySet["Consultation"]):
@@ -28,8 +37,11 @@ class ConsultationQuerySet(models.QuerySet["Consultation"]):
         return self.filter(Q(client_id=user_id) | Q(lawyer_id=user_id, requested_at__isnull=False))
 
     def with_details(self) -> Self:
-        """Join every row that ConsultationSerializer reads."""
-        return self.select_related("payment", "client__current_key", "lawyer__user__current_key")
+        """Join the payment, and the participants' columns that the consultation's JSON shows."""
+        own_columns = [field.name for field in self.model._meta.fields]
+        return self.select_related(
+            "payment", "client__current_key", "lawyer__user__current_key"
+        ).only(*own_columns, *PARTICIPANT_COLUMNS)
 
     def reserving(self) -> Self:
         """Omit holds and requests whose deadline has passed, even if no worker has ended them."""

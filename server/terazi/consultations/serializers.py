@@ -40,8 +40,8 @@ class ReminderSerializer(CamelCaseSerializer):
     at = serializers.DateTimeField()
 
 
-class ConsultationSerializer(CamelCaseSerializer):
-    """A consultation as one participant sees it now."""
+class SharedConsultationSerializer(CamelCaseSerializer):
+    """The fields that are equal for both participants."""
 
     id = serializers.UUIDField()
     version = serializers.IntegerField(help_text="Increases with each change.")
@@ -60,7 +60,6 @@ class ConsultationSerializer(CamelCaseSerializer):
     status = serializers.ChoiceField(Status.choices)
     end_reason = NullableChoiceField(EndReason.choices)
     timeline = TimelineEntrySerializer(many=True)
-    actions = serializers.SerializerMethodField()
     stale_at = serializers.SerializerMethodField(
         help_text="When the clock alone next changes the status, actions or cancellation cost."
     )
@@ -70,7 +69,6 @@ class ConsultationSerializer(CamelCaseSerializer):
     payment_id = serializers.UUIDField(allow_null=True)
     payment = PaymentSerializer(allow_null=True)
     late_cancellation_policy = serializers.ChoiceField(LateCancellationPolicy.choices)
-    cancellation_cost_kurus = serializers.SerializerMethodField()
     free_cancellation_until = serializers.SerializerMethodField(help_text="Null if always free.")
 
     hold_expires_at = serializers.SerializerMethodField()
@@ -88,15 +86,8 @@ class ConsultationSerializer(CamelCaseSerializer):
         reminders = deadlines.list_reminders(consultation)
         return [reminder._asdict() for reminder in reminders if reminder.at > timezone.now()]
 
-    @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(Action.choices)))
-    def get_actions(self, consultation: Consultation) -> list[Action]:
-        return policies.list_permitted_actions(consultation, user_id=self.context["user_id"])
-
     def get_stale_at(self, consultation: Consultation) -> datetime | None:
         return policies.get_next_change_time(consultation)
-
-    def get_cancellation_cost_kurus(self, consultation: Consultation) -> int:
-        return policies.get_cancellation_cost_kurus(consultation, user_id=self.context["user_id"])
 
     def get_free_cancellation_until(self, consultation: Consultation) -> datetime | None:
         return policies.get_free_cancellation_deadline(consultation)
@@ -117,8 +108,25 @@ class ConsultationSerializer(CamelCaseSerializer):
         return policies.get_latest_reschedule_start(consultation)
 
 
+class ConsultationSerializer(SharedConsultationSerializer):
+    """A consultation as one participant sees it now."""
+
+    actions = serializers.ListField(child=serializers.ChoiceField(Action.choices))
+    cancellation_cost_kurus = serializers.IntegerField()
+
+
+# Reused, because building a serializer's fields takes several times longer than rendering them.
+_shared_serializer = SharedConsultationSerializer()
+
+
 def serialize_consultation(consultation: Consultation, *, user_id: UUID) -> dict[str, Any]:
-    return ConsultationSerializer(consultation, context={"user_id": user_id}).data
+    """Return the JSON that ConsultationSerializer describes, for the participant `user_id`."""
+    cost_kurus = policies.get_cancellation_cost_kurus(consultation, user_id=user_id)
+    return {
+        **_shared_serializer.to_representation(consultation),
+        "actions": policies.list_permitted_actions(consultation, user_id=user_id),
+        "cancellationCostKurus": cost_kurus,
+    }
 
 
 class StatementEntrySerializer(PaymentSerializer):

@@ -58,8 +58,13 @@ def lock_open_consultations(condition: Q) -> list[Consultation]:
     matches = Consultation.objects.filter(IS_OPEN, condition)
     consultations = list(matches.select_for_update(no_key=True).order_by("id"))
     for consultation in consultations:
-        _apply_passed_deadlines(consultation)
+        apply_passed_deadlines(consultation)
     return [consultation for consultation in consultations if consultation.status in OPEN_STATUSES]
+
+
+def apply_passed_deadlines(consultation: Consultation) -> None:
+    while consultation.is_overdue():
+        transition_consultation(consultation, *deadlines.get_deadline_outcome(consultation))
 
 
 def transition_consultation(
@@ -112,13 +117,8 @@ def schedule_payment_operation(payment: Payment, operation: PaymentOperation) ->
 
 def _load_locked_consultation(consultation_id: UUID) -> Consultation:
     consultation = Consultation.objects.with_details().get(id=consultation_id)
-    _apply_passed_deadlines(consultation)
+    apply_passed_deadlines(consultation)
     return consultation
-
-
-def _apply_passed_deadlines(consultation: Consultation) -> None:
-    while consultation.is_overdue():
-        transition_consultation(consultation, *deadlines.get_deadline_outcome(consultation))
 
 
 def _settle_payment(consultation: Consultation) -> None:

@@ -10,7 +10,7 @@ from terazi.consultations.constants import RECORD_RETENTION
 from terazi.consultations.errors import ConsultationInProgressError
 from terazi.consultations.models import Consultation
 from terazi.consultations.policies import get_cancellation_cost_kurus
-from terazi.consultations.serializers import ConsultationSerializer
+from terazi.consultations.serializers import serialize_consultation
 from terazi.consultations.transitions import lock_open_consultations, transition_consultation
 from terazi.lawyers.models import LawyerProfile
 from terazi.payments.models import Payment
@@ -18,8 +18,9 @@ from terazi.payments.models import Payment
 
 def export_user_data(*, user: User) -> dict[str, Any]:
     consultations = Consultation.objects.visible_to(user.id).with_details().order_by("start")
-    serializer = ConsultationSerializer(consultations, many=True, context={"user_id": user.id})
-    return {"consultations": serializer.data}
+    return {
+        "consultations": [serialize_consultation(row, user_id=user.id) for row in consultations]
+    }
 
 
 def delete_user_data(*, user: User) -> None:

@@ -51,8 +51,9 @@ class ConsultationListView(APIView):
         page = paginator.paginate_queryset(
             list_consultations(user=request.user, group=group), request
         )
-        serializer = ConsultationSerializer(page, many=True, context={"user_id": request.user.id})
-        return paginator.get_paginated_response(serializer.data)
+        return paginator.get_paginated_response(
+            [serialize_consultation(row, user_id=request.user.id) for row in page or []]
+        )
 
     @extend_schema(
         operation_id="createConsultation",

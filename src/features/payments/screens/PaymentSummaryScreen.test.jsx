@@ -56,13 +56,11 @@ it('asks before refunding', async () => {
 it('shows the refund after the lawyer confirms it', async () => {
   await renderSummary('lawyer');
   mockApi.onPost(REFUND_PATH).reply(200, {});
-  mockApi
-    .onGet(PAYMENT_PATH)
-    .reply(200, {
-      ...PAYMENT,
-      pendingOperation: 'refund',
-      isRefundable: false,
-    });
+  mockApi.onGet(PAYMENT_PATH).reply(200, {
+    ...PAYMENT,
+    pendingOperation: 'refund',
+    isRefundable: false,
+  });
 
   await pressButton('Refund payment');
   await pressButton('Refund 1,500 TRY');
