@@ -4,9 +4,7 @@ import { getButton } from './auth';
 /** Starts on any client tab, before an area has been chosen. */
 export async function openLawyerList(page, area) {
   await page.getByRole('tab', { name: t('navigation:Lawyers') }).click();
-  await page
-    .getByRole('button', { name: t(`domain:areas.${area}.description`) })
-    .click();
+  await getButton(page, `domain:areas.${area}.name`).click();
 }
 
 export function getLawyerCard(page, fullName) {

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Chip, Field, Row, Sheet } from '../../../components';
+import { spacing } from '../../../theme';
 import { useWeekdayNames } from '../hooks/useWeekdayNames';
 import {
   copyDayBlocks,
@@ -25,6 +27,7 @@ function WeekdayChips({ role, weekdays, selectedWeekdays, onPress }) {
           aria-label={weekdayNames[weekday].long}
           selected={selectedWeekdays.includes(weekday)}
           onPress={() => onPress(weekday)}
+          style={styles.weekday}
         />
       ))}
     </Row>
@@ -85,3 +88,7 @@ export function CopyDaySheet({ blocks, onSave, ...sheetProps }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  weekday: { minWidth: 51, paddingHorizontal: spacing.sm },
+});

@@ -67,7 +67,8 @@ export function DaysOff({ savedAvailability }) {
       <Calendar
         minDate={today}
         maxDate={getTurkiyeDate(addYears(getServerNow(), 1))}
-        selectedDates={closedDates}
+        selectedDates={availability.exceptionDates}
+        highlightedDates={closedDates}
         onDayPress={editDate}
       />
       <Notice>{t('daysOff.notice')}</Notice>

@@ -37,6 +37,8 @@ export function ShuffledLawyerList({ lawyers, area, onRefresh }) {
           })}
         </Text>
       }
+      // An unscrolled list shows a lawyer who is inserted first; a scrolled one stays where it is.
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
       refreshControl={<RefreshControl onRefresh={onRefresh} />}
     />
   );
