@@ -6,9 +6,10 @@ from django.core.files.storage import default_storage
 from django.db import transaction
 from rest_framework.exceptions import APIException, ValidationError
 
-from terazi.consultations.errors import ActionNotPermittedError, IdConflictError
+from terazi.consultations.errors import ActionNotPermittedError
 from terazi.consultations.models import Consultation
 from terazi.consultations.selectors import get_consultation
+from terazi.core.errors import IdConflictError
 from terazi.documents.models import ENCRYPTION_OVERHEAD_BYTES, Document
 from terazi.documents.signals import document_created
 from terazi.encryption.fields import encode_base64

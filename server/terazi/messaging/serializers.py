@@ -48,6 +48,10 @@ class MessageSerializer(CamelCaseSerializer):
     delivered_at = serializers.DateTimeField(allow_null=True)
 
 
+# Constructing the nested fields takes longer than serializing a message, so it is done once.
+serialize_message = MessageSerializer().to_representation
+
+
 class UnreadThreadSerializer(CamelCaseSerializer):
     consultation_id = serializers.UUIDField()
     unread_count = serializers.IntegerField()

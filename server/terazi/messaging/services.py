@@ -4,13 +4,14 @@ from django.db import transaction
 from django.db.models import Max
 
 from terazi.consultations.attendance import record_message_sent
-from terazi.consultations.errors import ActionNotPermittedError, IdConflictError
+from terazi.consultations.errors import ActionNotPermittedError
 from terazi.consultations.models import Consultation
 from terazi.consultations.selectors import get_consultation
+from terazi.core.errors import IdConflictError
 from terazi.core.events import publish_event
 from terazi.encryption.selectors import require_current_keys
 from terazi.messaging.models import Message
-from terazi.messaging.serializers import MessageSerializer
+from terazi.messaging.serializers import serialize_message
 
 
 @transaction.atomic
@@ -57,5 +58,5 @@ def append_message(*, consultation: Consultation, sender_id: UUID, message: Mess
     publish_event(
         user_ids=[message.recipient_id, sender_id],
         event_type="message.send",
-        data=MessageSerializer(message).data,
+        data=serialize_message(message),
     )

@@ -9,8 +9,9 @@ from rest_framework.exceptions import NotFound, ValidationError
 
 from terazi.accounts.tests.factories import UserFactory
 from terazi.consultations.choices import Status
-from terazi.consultations.errors import ActionNotPermittedError, IdConflictError
+from terazi.consultations.errors import ActionNotPermittedError
 from terazi.consultations.tests.factories import ConsultationFactory
+from terazi.core.errors import IdConflictError
 from terazi.documents.tests.factories import build_upload
 from terazi.encryption.errors import KeyReplacedError
 from terazi.encryption.tests.factories import generate_base64

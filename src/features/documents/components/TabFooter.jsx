@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { ScreenFooter } from '../../../components/ScreenFooter';
-import { useBottomInsets } from '../../../components/useBottomInsets';
+import { ScreenFooter, useBottomInsets } from '../../../components';
 
 /** A `ScreenFooter` inside a screen's content: it extends over the content's safe area margin. */
 export function TabFooter({ children }) {

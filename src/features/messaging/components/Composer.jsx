@@ -17,11 +17,12 @@ const COUNTER_MIN_LENGTH = 7500;
 const joinParagraphs = (...paragraphs) =>
   paragraphs.filter(Boolean).join('\n\n');
 
-export function Composer({ consultation, onSend }) {
+/** Without `canSend` it stays only while it holds text, which the user can still copy. */
+export function Composer({ consultation, canSend, onSend }) {
   const { t } = useTranslation('messaging');
   const { formatNumber } = useFormatters();
   const { outbox } = useMessagingStores();
-  const { peerKey } = usePeerKey(consultation);
+  const isEnabled = usePeerKey(consultation).status === 'trusted' && canSend;
   const [draft, setDraft] = useComposerDraft(consultation.id);
   const characterCount = [...draft.trim()].length;
   const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
@@ -43,6 +44,9 @@ export function Composer({ consultation, onSend }) {
     [setDraft],
   );
 
+  if (!canSend && !draft) {
+    return null;
+  }
   return (
     <>
       {characterCount >= COUNTER_MIN_LENGTH && (
@@ -61,7 +65,7 @@ export function Composer({ consultation, onSend }) {
       <Row gap="sm" align="flex-end">
         <ComposerMenu
           consultation={consultation}
-          disabled={!peerKey}
+          disabled={!isEnabled}
           onInsertText={insertText}
         />
         <ComposerInput
@@ -73,7 +77,7 @@ export function Composer({ consultation, onSend }) {
           variant="primary"
           icon={SendHorizontal}
           label={t('composer.send')}
-          disabled={!peerKey || characterCount === 0 || isTooLong}
+          disabled={!isEnabled || characterCount === 0 || isTooLong}
           onPress={sendDraft}
         />
       </Row>

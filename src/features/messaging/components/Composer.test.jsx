@@ -130,6 +130,17 @@ describe('Composer', () => {
     expect(await screen.findByDisplayValue('Good morning')).toBeOnTheScreen();
   });
 
+  it('keeps the typed text after the consultation ends', async () => {
+    const { storage, unmount } = await renderThread();
+    await typeText('Good morning');
+    await unmount();
+
+    await renderThread({ storage, consultation: { status: 'completed' } });
+
+    expect(await screen.findByDisplayValue('Good morning')).toBeOnTheScreen();
+    expect(getSendButton()).toBeDisabled();
+  });
+
   it('does not render the list while the user types', async () => {
     await renderThread({ messages: await createMessages(1) });
     await screen.findByText('Message 1');

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Text } from '../../../components';
-import { createFieldStyles } from '../../../components/fieldStyles';
+import { createFieldStyles, Text } from '../../../components';
 import {
   sizes,
   spacing,

@@ -49,6 +49,7 @@ export function MessageThread({ consultation, onConsultationStale }) {
   const entries = useOutboxEntries(consultation);
   const listRef = useRef(null);
   const phase = getThreadPhase(consultation);
+  const canSend = phase === 'open';
 
   useReadReceipt(consultation.id, messages);
   useStaleConsultationReport(entries, onConsultationStale);
@@ -74,7 +75,7 @@ export function MessageThread({ consultation, onConsultationStale }) {
           consultationId={consultation.id}
           items={items}
           hasOlderMessages={messages?.[0]?.sequence > 1}
-          canSend={phase === 'open'}
+          canSend={canSend}
         />
       ) : (
         <ScrollView contentContainerStyle={styles.placeholder}>
@@ -94,15 +95,8 @@ export function MessageThread({ consultation, onConsultationStale }) {
         onConsultationStale={onConsultationStale}
       />
       <TabFooter>
-        {phase === 'open' ? (
-          <>
-            <PeerKeyNotice consultation={consultation} />
-            <Composer
-              key={consultation.id}
-              consultation={consultation}
-              onSend={() => listRef.current?.scrollToLatest()}
-            />
-          </>
+        {canSend ? (
+          <PeerKeyNotice consultation={consultation} />
         ) : (
           <Row gap="sm" justify="center" style={styles.readOnly}>
             <Icon icon={Lock} size={16} color="textMuted" />
@@ -111,6 +105,12 @@ export function MessageThread({ consultation, onConsultationStale }) {
             </Text>
           </Row>
         )}
+        <Composer
+          key={consultation.id}
+          consultation={consultation}
+          canSend={canSend}
+          onSend={() => listRef.current?.scrollToLatest()}
+        />
       </TabFooter>
     </Column>
   );

@@ -1,7 +1,10 @@
 import { createStore } from '../../../utils/createStore';
 import { fetchMessages } from '../api/messagingApi';
 import { createTaskQueue } from '../utils/createTaskQueue';
-import { decryptThreadMessage } from '../utils/decryptThreadMessage';
+import {
+  decryptThreadMessage,
+  isDecrypted,
+} from '../utils/decryptThreadMessage';
 import {
   getContiguousSuffix,
   getLastSequence,
@@ -30,22 +33,28 @@ export function createThreadStore({ storage, socket, keyring, userId }) {
     store.setState({ [consultationId]: getContiguousSuffix(messages) });
   }
 
-  function decryptMessages(consultationId, messages) {
-    return Promise.all(
-      messages.map(message =>
-        decryptThreadMessage({ keyring, userId, consultationId, message }),
-      ),
-    );
-  }
+  const decryptMessage = (consultationId, message) =>
+    decryptThreadMessage({ keyring, userId, consultationId, message });
 
   async function publishCachedPage(consultationId, before) {
-    const messages = await cache
+    const cachedMessages = await cache
       .readPage(consultationId, before)
       .catch(() => []);
-    publishMessages(
-      consultationId,
-      await decryptMessages(consultationId, messages),
+    const messages = await Promise.all(
+      cachedMessages.map(message =>
+        isDecrypted(message)
+          ? message
+          : decryptMessage(consultationId, message),
+      ),
     );
+    publishMessages(consultationId, messages);
+  }
+
+  async function publishAndCacheMessages(consultationId, messages) {
+    if (messages.length > 0) {
+      publishMessages(consultationId, messages);
+      await cache.writeMessages(consultationId, messages).catch(() => {});
+    }
   }
 
   function loadThread(consultationId) {
@@ -56,18 +65,16 @@ export function createThreadStore({ storage, socket, keyring, userId }) {
     });
   }
 
-  function storeMessages(consultationId, messages) {
+  function storeMessages(consultationId, serverMessages) {
     return enqueueTask(async () => {
-      const changedMessages = await decryptMessages(
-        consultationId,
-        selectChangedMessages(getMessages(consultationId), messages),
+      const changedMessages = selectChangedMessages(
+        getMessages(consultationId),
+        serverMessages,
       );
-      if (changedMessages.length > 0) {
-        publishMessages(consultationId, changedMessages);
-        await cache
-          .writeMessages(consultationId, changedMessages)
-          .catch(() => {});
-      }
+      const messages = await Promise.all(
+        changedMessages.map(message => decryptMessage(consultationId, message)),
+      );
+      await publishAndCacheMessages(consultationId, messages);
     });
   }
 
@@ -113,13 +120,17 @@ export function createThreadStore({ storage, socket, keyring, userId }) {
 
     async applyDeliveryReceipt({ consultationId, sequence, deliveredAt }) {
       await loadThread(consultationId);
-      const deliveredMessages = getMessages(consultationId)
-        .filter(
-          message =>
-            message.senderId === userId && message.sequence <= sequence,
-        )
-        .map(message => ({ ...message, deliveredAt }));
-      await storeMessages(consultationId, deliveredMessages);
+      await enqueueTask(() => {
+        const deliveredMessages = getMessages(consultationId)
+          .filter(
+            message =>
+              message.senderId === userId &&
+              message.sequence <= sequence &&
+              !message.deliveredAt,
+          )
+          .map(message => ({ ...message, deliveredAt }));
+        return publishAndCacheMessages(consultationId, deliveredMessages);
+      });
     },
 
     /** Prepends a page from the cache, or else from the server. */

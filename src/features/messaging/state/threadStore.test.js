@@ -137,6 +137,16 @@ describe('thread store', () => {
     ]);
   });
 
+  it('ignores plaintext that the server adds to a message', async () => {
+    const [message] = await createMessages(1);
+
+    const store = await createSynchronizedStore([
+      { ...message, text: 'Not from the sender' },
+    ]);
+
+    expect(getTexts(store)).toEqual(['Message 1']);
+  });
+
   it('shows fetched messages when the storage fails', async () => {
     const rejectOperation = () => Promise.reject(new Error('Storage is full'));
     const storage = { getItem: rejectOperation, setItem: rejectOperation };

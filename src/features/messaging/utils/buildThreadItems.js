@@ -1,9 +1,8 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { getEntryStatus } from '../state/outbox';
+import { isDecrypted } from './decryptThreadMessage';
 import { getLastSequence } from './sequences';
-
-const isDecrypted = message => Boolean(message.text ?? message.document?.name);
 
 /** Decryption authenticates the sender's key. For a locked message only the server's `senderId` is known. */
 function isOwnMessage(message, { keyring, userId }) {

@@ -11,9 +11,6 @@ export async function decryptThreadMessage({
   consultationId,
   message,
 }) {
-  if (message.text || message.document?.name) {
-    return message;
-  }
   if (message.document) {
     const document = await decryptDocumentName({
       keyring,
@@ -21,7 +18,9 @@ export async function decryptThreadMessage({
       consultationId,
       document: message.document,
     });
-    return { ...message, document, text: null };
+    // Decryption authenticates the keys of the document, not those of its message.
+    const { senderKey, recipientKey } = document;
+    return { ...message, senderKey, recipientKey, document, text: null };
   }
   try {
     const text = await decryptMessage({ keyring, consultationId, message });
@@ -29,4 +28,9 @@ export async function decryptThreadMessage({
   } catch {
     return { ...message, text: null };
   }
+}
+
+/** `message` must be a result of `decryptThreadMessage`: a server could add these fields itself. */
+export function isDecrypted(message) {
+  return Boolean(message.text ?? message.document?.name);
 }
