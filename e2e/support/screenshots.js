@@ -9,7 +9,10 @@ const TRANSITION_DURATION_MS = 450;
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
 async function findSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], iframes: false })
+    .analyze();
   return violations
     .filter(violation => SERIOUS_IMPACTS.includes(violation.impact))
     .flatMap(({ id, nodes }) =>
