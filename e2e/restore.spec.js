@@ -31,8 +31,11 @@ import {
 const CLIENT_TEXT = 'Ev sahibim depozitomu iade etmiyor.';
 const LAWYER_TEXT = 'I have attached the notice.';
 
+function goBack(page) {
+  return getButton(page, 'common:back').click();
+}
+
 async function openThread(page, counterpart) {
-  await page.goto('/');
   await openConsultation(page, counterpart.fullName);
   await openDetailTab(page, 'messages');
 }
@@ -43,7 +46,7 @@ async function startConversation(clientPage, client) {
   await createConsultation({ client, lawyer });
   await openThread(clientPage, lawyer);
   await sendMessage(clientPage, CLIENT_TEXT);
-  await clientPage.goto('/');
+  await goBack(clientPage);
   return { client, lawyer };
 }
 
@@ -80,8 +83,7 @@ async function signUpWithRecoveryCode(page) {
   return { ...user, ...credentials, recoveryCode };
 }
 
-async function openSafetyNumber(page, counterpart) {
-  await openThread(page, counterpart);
+async function openSafetyNumber(page) {
   await openDetailTab(page, 'details');
   await getButton(page, 'encryption:safetyNumber.title').click();
   return page.getByTestId('safety-number');
@@ -112,6 +114,7 @@ test('a passkey opens the history on a device without the key', async ({
   await addVirtualAuthenticator(page);
   await openBackupSettings(page);
   await savePasskey(page);
+  await goBack(page);
   const conversation = await startConversation(page, client);
   await replyAsLawyer(openDevice, conversation);
 
@@ -203,10 +206,12 @@ test.describe('after a key reset', () => {
       newDevice.getByText(t('messaging:locked.title')).first(),
     ).toBeVisible();
 
-    await newDevice.goto('/');
+    await goBack(newDevice);
     await openBackupSettings(newDevice);
     await getButton(newDevice, 'encryption:backup.restoreEarlier').click();
     await restoreByRecoveryCode(newDevice, client.key.recoveryCode);
+    await expect(getButton(newDevice, 'encryption:send.title')).toBeVisible();
+    await goBack(newDevice);
 
     await expectReadableHistory(newDevice, conversation);
   });
@@ -225,8 +230,13 @@ test.describe('after a key reset', () => {
   });
 
   test('both participants see the same safety number', async () => {
-    const clientNumber = await openSafetyNumber(newDevice, conversation.lawyer);
-    const lawyerNumber = await openSafetyNumber(lawyerPage, client);
+    await sendMessage(newDevice, 'I have a new phone.');
+    await expect(
+      getButton(lawyerPage, 'encryption:peerKey.review'),
+    ).toBeVisible();
+
+    const clientNumber = await openSafetyNumber(newDevice);
+    const lawyerNumber = await openSafetyNumber(lawyerPage);
 
     await expect(clientNumber).toHaveText(/^\d{60}$/);
     await expect(lawyerNumber).toHaveText(await clientNumber.textContent());

@@ -1,5 +1,6 @@
 import { expect, t } from '../support';
 import { enterConfirmationCode, getButton, getField } from './auth';
+import { openSettings } from './settings';
 
 function expectText(page, key) {
   return expect(page.getByText(t(key))).toBeVisible();
@@ -11,11 +12,8 @@ export function skipBackup(page) {
 }
 
 /** Starts on any tab. */
-export async function openBackupSettings(page) {
-  await page.getByRole('tab', { name: t('navigation:Settings') }).click();
-  await page
-    .getByRole('button', { name: t('encryption:backup.title') })
-    .click();
+export function openBackupSettings(page) {
+  return openSettings(page, 'encryption:backup.title');
 }
 
 /** Starts where the words are shown, ends after the check, and resolves with the code. */

@@ -38,7 +38,6 @@ export function RecoveryCodeField({ value, onChangeText, error }) {
     <TextField
       {...SECRET_INPUT_PROPS}
       multiline
-      hideLabel
       label={t('methods.code.name')}
       value={value}
       onChangeText={onChangeText}

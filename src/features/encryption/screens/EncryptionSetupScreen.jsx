@@ -14,6 +14,7 @@ export function EncryptionSetupScreen({ navigation }) {
 
   return (
     <Screen
+      contentStyle={styles.content}
       plainFooter
       footer={
         <Button
@@ -42,5 +43,6 @@ export function EncryptionSetupScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: 0 },
   warning: { marginTop: 'auto' },
 });

@@ -11,7 +11,9 @@ export function suggestWords(text) {
   if (prefix.length < MIN_PREFIX_LENGTH) {
     return [];
   }
-  return listWordsWithPrefix(prefix).slice(0, MAX_SUGGESTION_COUNT);
+  return listWordsWithPrefix(prefix)
+    .filter(word => word !== prefix)
+    .slice(0, MAX_SUGGESTION_COUNT);
 }
 
 export function applySuggestion(text, word) {

@@ -4,6 +4,7 @@ it.each([
   ['legal zo', ['zone', 'zoo']],
   ['legal WİNN', ['winner']],
   ['legal ab', ['abandon', 'ability', 'able']],
+  ['legal winner', []],
   ['legal z', []],
   ['legal ', []],
   ['legal xq', []],
