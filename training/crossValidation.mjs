@@ -1,7 +1,7 @@
 import { createEvidenceCollector } from '../src/features/triage/classifier/areaClassifier.js';
 import { trainEmbedding } from './trainEmbedding.mjs';
 
-const FOLD_COUNT = 5;
+const FOLD_COUNT = 4;
 
 /** Splits by situation, so that no validation text has a close paraphrase among the training texts. */
 export function splitFolds(examples) {

@@ -22,10 +22,9 @@ describe.each(LANGUAGE_CODES)('language %s', language => {
     expect(new Set(situationIndexes).size).toBeGreaterThanOrEqual(20);
   });
 
-  it('shares no legal text between the corpus and the evaluation set', () => {
-    const sharedItems = readEvaluationSet(language).filter(
-      ({ area, text }) =>
-        area !== null && corpusTexts.has(tokenizeText(text).join(' ')),
+  it('shares no text between the corpus and the evaluation set', () => {
+    const sharedItems = readEvaluationSet(language).filter(({ text }) =>
+      corpusTexts.has(tokenizeText(text).join(' ')),
     );
 
     expect(sharedItems).toHaveLength(0);

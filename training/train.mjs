@@ -58,5 +58,5 @@ const embedding = trainEmbedding(dataset, random);
 writeModel({ coefficients, embedding: serializeEmbedding(embedding) });
 printCrossValidation(outOfFoldExamples, coefficients);
 console.log(
-  `Wrote ${MODEL_PATH}: ${embedding.rowsByNgram.size} n-grams from ${dataset.corpusExamples.length} texts`,
+  `Wrote ${MODEL_PATH}: ${embedding.ngrams.length} n-grams from ${dataset.corpusExamples.length} texts`,
 );

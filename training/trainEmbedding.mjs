@@ -14,10 +14,10 @@ import { createAugmenter } from './augmentation.mjs';
 import { buildVocabulary } from './vocabulary.mjs';
 
 const EPOCH_COUNT = 6;
-const VECTOR_LEARNING_RATE = 5;
+const VECTOR_LEARNING_RATE = 6;
 const LAYER_LEARNING_RATE = 0.001;
 const LEXICON_EXAMPLE_WEIGHT = 0.4;
-const INVERSE_FREQUENCY_EXPONENT = 2.5;
+const INVERSE_FREQUENCY_EXPONENT = 3;
 
 /** Each label starts on an axis of its own, so that the zero vectors get a gradient. */
 function createLinearLayer() {
@@ -28,20 +28,20 @@ function createLinearLayer() {
   });
 }
 
-function createCachedLookup(rowsByNgram) {
+function createCachedLookup(findRow) {
   const cache = new Map();
   return token => {
     if (!cache.has(token)) {
-      cache.set(token, lookUpToken(token, rowsByNgram));
+      cache.set(token, lookUpToken(token, findRow));
     }
     return cache.get(token);
   };
 }
 
 /** Takes one step of gradient descent on the cross-entropy of one example. */
-function updateModel({ vectors, linearLayer }, step) {
-  const { inputs, label, stepSize, rowLearningRates } = step;
-  const textVector = poolVectors(vectors, inputs);
+function updateModel(model, { inputs, label, stepSize, rowLearningRates }) {
+  const { vectors, linearLayer } = model;
+  const textVector = poolVectors(model, inputs);
   const probabilities = computeSoftmax(
     applyLinearLayer(linearLayer, textVector),
   );
@@ -68,7 +68,7 @@ function updateModel({ vectors, linearLayer }, step) {
 
 /** Trains n-gram vectors and a linear layer by stochastic gradient descent, on freshly augmented examples. */
 export function trainEmbedding({ corpusExamples, lexiconExamples }, random) {
-  const { rowsByNgram, inverseFrequencies } = buildVocabulary({
+  const { ngrams, findRow, inverseFrequencies } = buildVocabulary({
     corpusExamples,
     lexiconExamples,
   });
@@ -78,11 +78,13 @@ export function trainEmbedding({ corpusExamples, lexiconExamples }, random) {
       VECTOR_LEARNING_RATE * inverseFrequency ** INVERSE_FREQUENCY_EXPONENT,
   );
   const model = {
-    rowsByNgram,
-    vectors: new Float32Array(rowsByNgram.size * EMBEDDING_DIMENSION),
+    ngrams,
+    findRow,
+    vectors: new Float32Array(ngrams.length * EMBEDDING_DIMENSION),
+    zeroPoint: 0,
     linearLayer: createLinearLayer(),
   };
-  const findToken = createCachedLookup(rowsByNgram);
+  const findToken = createCachedLookup(findRow);
   const augmentWords = createAugmenter(corpusExamples, random);
   const weightedExamples = [
     ...corpusExamples.map(example => ({ example, weight: 1 })),

@@ -1,5 +1,4 @@
 import {
-  indexNgrams,
   listNgrams,
   weighTokens,
 } from '../src/features/triage/classifier/embedding/ngrams.js';
@@ -16,7 +15,7 @@ function listDistinctNgrams({ words }) {
 /**
  * Selects the n-grams of the lexicon and the most frequent ones of the corpus.
  *
- * @returns `rowsByNgram`, and each row's inverse document frequency, scaled to at most 1.
+ * @returns `ngrams`, `findRow`, and each row's inverse document frequency, scaled to at most 1.
  */
 export function buildVocabulary({ corpusExamples, lexiconExamples }) {
   const documentCounts = countValues(
@@ -31,9 +30,11 @@ export function buildVocabulary({ corpusExamples, lexiconExamples }) {
     0,
     MAX_NGRAM_COUNT,
   );
+  const rowsByNgram = new Map(ngrams.map((ngram, row) => [ngram, row]));
 
   return {
-    rowsByNgram: indexNgrams(ngrams),
+    ngrams,
+    findRow: ngram => rowsByNgram.get(ngram),
     inverseFrequencies: Float32Array.from(
       ngrams,
       ngram =>

@@ -51,18 +51,10 @@ export function weighTokens(words) {
 }
 
 /** Returns the rows of the token's known n-grams, and the `scale` that keeps a long word from dominating. */
-export function lookUpToken(token, rowsByNgram) {
+export function lookUpToken(token, findRow) {
   const ngrams = listNgrams(token);
   return {
-    rows: ngrams
-      .map(ngram => rowsByNgram.get(ngram))
-      .filter(row => row !== undefined),
+    rows: ngrams.map(findRow).filter(row => row !== undefined),
     scale: 1 / Math.sqrt(ngrams.length),
   };
-}
-
-export function indexNgrams(ngrams) {
-  const rowsByNgram = new Map();
-  ngrams.forEach((ngram, row) => rowsByNgram.set(ngram, row));
-  return rowsByNgram;
 }

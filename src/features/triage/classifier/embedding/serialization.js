@@ -1,23 +1,51 @@
-import { indexNgrams } from './ngrams.js';
+// The bundled form of the embedding. Loading it runs no JavaScript loop, which is slow without a JIT compiler.
+import { EMBEDDING_DIMENSION } from './embeddingModel.js';
 
+// Each vector value is quantized to one printable ASCII character, 32 to 126.
+const ZERO_POINT = 79;
+const MAX_LEVEL = 47;
 const NGRAM_SEPARATOR = ',';
-const MAX_INT8 = 127;
 
-/** Returns a model as JSON data. The vectors become 8-bit integers, and the linear layer absorbs their scale. */
-export function serializeEmbedding({ rowsByNgram, vectors, linearLayer }) {
-  const maxMagnitude = vectors.reduce(
-    (max, value) => Math.max(max, Math.abs(value)),
-    0,
-  );
-  const step = maxMagnitude / MAX_INT8;
-  const levels = Int8Array.from(vectors, value => Math.round(value / step));
+/** The n-grams of a group have one length, so a position in their joined string gives the row. */
+function getGroupKey(ngram) {
+  return `${ngram.slice(1, 3)}${ngram.length}`;
+}
+
+function groupNgrams(ngrams) {
+  const groups = {};
+  for (const ngram of ngrams) {
+    (groups[getGroupKey(ngram)] ??= []).push(ngram);
+  }
+  return groups;
+}
+
+/** Returns a trained model as JSON data. The linear layer absorbs the quantization step. */
+export function serializeEmbedding({ ngrams, findRow, vectors, linearLayer }) {
+  const step =
+    vectors.reduce((max, value) => Math.max(max, Math.abs(value)), 0) /
+    MAX_LEVEL;
+
+  function encodeVector(ngram) {
+    const offset = findRow(ngram) * EMBEDDING_DIMENSION;
+    const vector = vectors.subarray(offset, offset + EMBEDDING_DIMENSION);
+    return String.fromCharCode(
+      ...vector.map(value => ZERO_POINT + Math.round(value / step)),
+    );
+  }
+
+  const ngramGroups = {};
+  const encodedVectors = [];
+  for (const [key, group] of Object.entries(groupNgrams(ngrams))) {
+    ngramGroups[key] = {
+      firstRow: encodedVectors.length,
+      ngrams: group.join(NGRAM_SEPARATOR),
+    };
+    encodedVectors.push(...group.map(encodeVector));
+  }
+
   return {
-    ngrams: [...rowsByNgram.keys()].join(NGRAM_SEPARATOR),
-    vectors: btoa(
-      Array.from(new Uint8Array(levels.buffer), byte =>
-        String.fromCharCode(byte),
-      ).join(''),
-    ),
+    ngramGroups,
+    vectors: encodedVectors.join(''),
     linearLayer: linearLayer.map(({ weights, bias }) => ({
       weights: Array.from(weights, weight => weight * step),
       bias,
@@ -26,15 +54,22 @@ export function serializeEmbedding({ rowsByNgram, vectors, linearLayer }) {
 }
 
 /** @returns {import('./embeddingModel.js').EmbeddingModel} */
-export function deserializeEmbedding({ ngrams, vectors, linearLayer }) {
-  const bytes = atob(vectors);
-  const levels = new Int8Array(bytes.length);
-  for (let index = 0; index < bytes.length; index += 1) {
-    levels[index] = bytes.charCodeAt(index);
+export function deserializeEmbedding({ ngramGroups, vectors, linearLayer }) {
+  function findRow(ngram) {
+    const group = ngramGroups[getGroupKey(ngram)];
+    if (!group) {
+      return undefined;
+    }
+    const position = group.ngrams.indexOf(ngram);
+    return position === -1
+      ? undefined
+      : group.firstRow + position / (ngram.length + NGRAM_SEPARATOR.length);
   }
+
   return {
-    rowsByNgram: indexNgrams(ngrams.split(NGRAM_SEPARATOR)),
-    vectors: levels,
+    findRow,
+    vectors: new TextEncoder().encode(vectors),
+    zeroPoint: ZERO_POINT,
     linearLayer,
   };
 }

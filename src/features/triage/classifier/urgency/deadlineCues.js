@@ -3,14 +3,14 @@ import { joinPatterns } from './patterns.js';
 import { getSurroundingText } from './sentences.js';
 
 const PROCEEDINGS = [
-  /deadline|due\b|last day|time limit|expir|runs? out|ends\b|(?:is|are) up\b|closes\b|cut ?off|hearing|court|trial|tribunal|arraign|sentencing|mediation|disciplinary|deposition|auction|interview|bailiff|sheriff|evict|foreclos|deport/,
-  /son (?:gun|tarih|odeme|basvuru)|sure(?:m|si|miz)?\b|muhlet|vade|dol(?:uyor|acak)|bit(?:iyor|ecek)|sona er|durusma|mahkeme|celse|dava|kesif|arabulucu|uzlas|ihale|acik artirma|ifade|haci?z|tahliye|mulakat|itiraz|en gec/,
+  /deadline|due\b|last day|time limit|expir|runs? out|ends\b|(?:is|are) up\b|closes\b|cut ?off|hearing|court|trial|tribunal|arraign|sentencing|mediation|disciplinary|deposition|auction|sale\b|interview|bailiff|sheriff|evict|foreclos|deport/,
+  /son (?:gun|tarih|odeme|basvuru)|sure(?:m|si|miz)?\b|muhlet|vade|dol(?:uyor|acak)|bit(?:iyor|ecek)|sona er|durusma|mahkeme|celse|dava|kesif|arabulucu|uzlas|ihale|satis|acik artirma|ifade|haci?z|tahliye|mulakat|itiraz|en gec/,
 ];
 const OBLIGATIONS = [
   /must|(?:have|has|need|needs|got|supposed|required|ordered|asked|expected) to|(?:told|wants?|telling|asking|asked|ordered) (?:me|us|my|our|it|the|an?)\b|demand|or else|otherwise|unless|or (?:he|she|they|i|we)(?:ll| will| would)?\b|if (?:i|we) (?:dont|do not)/,
   /respond|response|reply|answer|appeal|object|pay\b|sign\b|submit|file\b|appear\b|attend|report to|testify|statement|vacate|leave\b|(?:move|be|get|me|us) out|notice|scheduled|appointment|meeting|seiz|reposses|garnish|(?:cut|shut)\w* off|locks|coming|going to|will\b/,
   /gerek|lazim|zorunda|mecbur|\w+m[ae]li(?:y|s|\b)|ist(?:iyor|edi|en|emis)|aksi (?:halde|takdirde)|yoksa|\w+m[ae]zs[ae]|cevap|savunma|temyiz|istinaf|dilekce|basvur/,
-  /ode(?:me|yin|n|\b)|yatir|imzala|bosalt|cik(?:in|mam|\b)|terk e|teslim e[td]|randevu|toplanti|cagir|cagr|satis|\w+[ae]c[ae][kg]/,
+  /ode(?:me|yin|n|\b)|yatir|imzala|bosalt|cik(?:in|mam|\b)|terk e|teslim e[td]|randevu|toplanti|cagir|cagr|\w+[ae]c[ae][kg]/,
 ];
 const PROCEEDING_CUE = joinPatterns(PROCEEDINGS);
 const ANY_CUE = joinPatterns([...PROCEEDINGS, ...OBLIGATIONS]);
@@ -28,7 +28,7 @@ const PAST_OR_HABIT_AFTER =
 const ENGLISH_PAST_VERB =
   /\b(?:was|were|had|did|didnt|got|went|came|took|sent|bought|broke|left|quit|paid|found|met|lost|told|said|gave|saw|wrote|(?!need|proceed)\w{2,}ed)\b/;
 const ENGLISH_PENDING =
-  /\b(?:is|are|am|have|has|will|must|due|coming|demanded|requested|wanted|(?<!had )an? (?:\w+ )?(?:hearing|court date|deadline)|(?:scheduled|set|listed|moved|postponed|adjourned|summoned|ordered|asked|told|called|invited|supposed) (?:\w+ )?(?:for|to)|for $|to (?:appear|attend|come|pay|leave|respond|be|give|move|get|vacate|sign))/;
+  /\b(?:is|are|am|have|has|gets|will|must|due|coming|demanded|requested|wanted|(?<!had )an? (?:\w+ )?(?:hearing|court date|deadline)|(?:scheduled|set|listed|moved|postponed|adjourned|summoned|ordered|asked|told|called|invited|supposed) (?:\w+ )?(?:for|to)|for $|to (?:appear|attend|come|pay|leave|respond|be|give|move|get|vacate|sign))/;
 const TURKISH_FIRST_VERB =
   /\b(?:(?<past>(?!kredi|simdi|kendi|yedi|saati|toplanti|kesinti|garanti|sikinti|gozalti|alti|aidati|fiyati|\w*(?:ucreti|senedi|tespiti|daveti|tazminati|avukati|karti|kagidi|kaydi|kontrati|sirketi|taksiti|tebligati|heyeti))\w{2,}(?:[dt][iu]|(?<!yor|c[ae]k|m[ae]liy|lazim|gerek|var)m[iu]s)(?:m|k|l[ae]r|t[iu]m?)?)|var|gerek\w*|lazim|son gun\w*|\w+(?:yor|[ae]c[ae][kg]|m[ae]m[iu]|m[ae]zs[ae])\w*)\b/;
 const TURKISH_DEMAND_VERB =

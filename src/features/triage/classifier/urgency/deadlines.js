@@ -1,5 +1,5 @@
 import { DATE_RULES } from './dateRules.js';
-import { DURATION_RULES } from './durationRules.js';
+import { DURATION_RULE } from './durationRule.js';
 import { RELATIVE_DAY_RULES } from './relativeDayRules.js';
 import { findMentions, getSurroundingText } from './sentences.js';
 
@@ -8,11 +8,12 @@ import { findMentions, getSurroundingText } from './sentences.js';
  * @property {RegExp} pattern
  * @property {(groups: string[], today: object) => number} countDays Days from today; NaN when there is no date.
  * @property {(mention: import('./sentences.js').Mention) => boolean} isDeadline
- * @property {boolean} [startsAtNotice] The period runs from the day on which a notice arrived.
+ * @property {(mention: import('./sentences.js').Mention) => boolean} [startsAtNotice] Whether the period runs
+ *   from the day on which a notice arrived.
  */
 
 // Where two matches overlap, the earlier rule wins.
-const TIME_RULES = [...DATE_RULES, ...DURATION_RULES, ...RELATIVE_DAY_RULES];
+const TIME_RULES = [...DATE_RULES, DURATION_RULE, ...RELATIVE_DAY_RULES];
 
 const HIGH_URGENCY_MAX_DAYS = 7;
 const MEDIUM_URGENCY_MAX_DAYS = 30;
@@ -59,8 +60,9 @@ function countDaysSinceNotice(expressions) {
   return dayCounts.length > 0 ? Math.min(...dayCounts) : 0;
 }
 
-function countDaysLeft({ rule, dayCount }, daysSinceNotice) {
-  const isRunning = rule.startsAtNotice && daysSinceNotice <= dayCount;
+function countDaysLeft({ rule, mention, dayCount }, daysSinceNotice) {
+  const isRunning =
+    rule.startsAtNotice?.(mention) && daysSinceNotice <= dayCount;
   return isRunning ? dayCount - daysSinceNotice : dayCount;
 }
 

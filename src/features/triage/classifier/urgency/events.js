@@ -1,4 +1,4 @@
-import { EVENT_PATTERNS } from './eventPatterns.js';
+import { EVENT_RULES } from './eventRules.js';
 import { joinPatterns } from './patterns.js';
 import { findMentions, getSurroundingText } from './sentences.js';
 
@@ -57,7 +57,7 @@ function isLongPast(mention, today) {
 
 /** Returns `{ urgency, mention }` for each arrest, danger, notice or lawsuit that `sentence` reports as real. */
 export function findEventSignals(sentence, today) {
-  return Object.entries(EVENT_PATTERNS).flatMap(([urgency, pattern]) =>
+  return EVENT_RULES.flatMap(({ urgency, pattern }) =>
     findMentions(sentence, pattern)
       .filter(
         mention =>

@@ -28,6 +28,10 @@ export function splitSentences(text) {
 /** @returns {Mention[]} */
 export function findMentions(sentence, globalPattern) {
   const { normalized } = sentence;
+  // `matchAll` copies the pattern, and most sentences have no match.
+  if (normalized.search(globalPattern) === -1) {
+    return [];
+  }
   return Array.from(normalized.matchAll(globalPattern), match => {
     const [text, ...groups] = match;
     const { index } = match;

@@ -1,5 +1,5 @@
 // Patterns match normalized text: lower case, with no diacritics or apostrophes.
-import { joinPatterns } from './patterns.js';
+import { compilePattern } from './patterns.js';
 
 const DETENTION = [
   /(?<!cardiac )(?:re-?)?ar+es+t(?:ed|d|ing|s)?\b/,
@@ -14,13 +14,13 @@ const DETENTION = [
   /(?:went|gone|booked|thrown|ended up) (?:back )?(?:to|in|into) (?:the )?(?:\w+ )?(?:jail|prison)|(?:was|got|been) booked (?:for|on) (?:a |an )?(?:dui|charge|suspicion)|taken in for questioning|(?:are|is|theyre) (?:still )?(?:holding|keeping) (?:him|her|me)(?=[,.]|$| (?:there|at|in|for|and)\b)|(?:police|cops|officers|agents|bailiffs) (?:are|is) (?:here|at (?:my|the|our) (?:door|house|home)|outside|searching|raiding)/,
   /(?:operasyon|baskin)(?:da|la|unda) (?:\w+ )?(?:alin|aldi|yakalan)|(?:polis|jandarma|icra memur|haciz memur)\w* (?:su ?an\w* )?(?:kapi(?:m|miz)?da|evi ariyor)|alikon(?:ul|du)|alikoy(?:uyor|du)/,
   /(?:is|am|are|im|hes|shes|being|been|still) held (?:at|in|without) (?:the |a )?(?:\w+ )?(?:police|station|airport|border|jail|prison|cell|county|bail|bond|charge|facility|cent)/,
-  /locked up\b|call\w* (?:me |us )?from (?:the )?(?:jail|prison|police station)|(?:wont|not|havent|hasnt) (?:been released|released? (?:him|her|my (?:son|daughter|husband|wife|brother|sister|father|mother)))\b|behind bars|removal cent|deportation cent|bail hearing|bond hearing|bail (?:\w+ ){0,2}out|post bail|bond is set|bail (?:is|was) set|denied bail/,
+  /locked up\b|call\w* (?:me |us )?from (?:the )?(?:jail|prison|county|station|police station)|bondsman|(?:wont|not|havent|hasnt) (?:been released|released? (?:him|her|my (?:son|daughter|husband|wife|brother|sister|father|mother)))\b|behind bars|removal cent|deportation cent|bail hearing|bond hearing|bail (?:\w+ ){0,2}out|post bail|bond is set|bail (?:is|was) set|denied bail/,
   /(?:bench|active|outstanding) warrant|warrant (?:out|for (?:me|him|her)\b|(?:was |has been )?issued)|(?:i|he|she) (?:have|has) a warrant\b/,
   /(?:savciliga|adliyeye|mahkemeye|hakimlige) sevk|(?:dun|bugun|gece|sabah|az once|aksam) (?:\w+ ){0,3}yakalan[dm]i|(?:karakolda|emniyette) (?:ifade veriyor|sorgu|bekliyor)|(?:karakolda|emniyette)(?=[,.]|$)|kelepcele|serbest birak(?:il)?miyor/,
   /goz ?alti|goz ?altn|nezaret(?:te|e|ten|hane)|tutukl[ua]|yakalama (?:karar|emri)|yakalamasi|idari gozetim/,
   /geri gonderme merkez|ggm|hakkimda (?:arama|yakalama)|aranmam var|aranmasi var/,
   /(?:ceza ?evinde|hapis(?:hane)?[td]e)(?:yim|ki)?\b|(?:ceza ?evine|hapse) (?:girdi|atil[dm]|atti|kon[du]|gonderil[dm]|gotur|alin[dm])/,
-  /(?:karakola|emniyete|subeye|merkeze) (?:gotur|alin|aldi|cekti)|(?:karakolda|emniyette|havalimaninda|havaalaninda) (?:tutu[ly]|beklet)|transit bolge|(?:karakolda|emniyette)yi[mz]/,
+  /(?:karakola|emniyete|subeye|merkeze) (?:gotur|alin|aldi|cekti)|(?:karakolda|emniyette|havalimaninda|havaalaninda) (?:tutu[ly]|beklet)|transit bolge|(?:oda|merkez|sube|salon|kapi)\w* (?:tutuluyor|bekletiliyor|tutuyorlar)|(?:ucakla|ulkesine|ulkeme) geri (?:yolla|gonder)\w*[ae]c[ae]|(?:karakolda|emniyette)yi[mz]/,
   /(?:hala|su ?an|su ?anda|beri|gundur|saattir) (?:karakolda|emniyette|iceride)\b/,
   /(?:polis|jandarma)(?:l[ae]r)? (?:\w+ ){0,5}(?:goturdu|goturmus|alip)|(?:oglumu|kizimi|esimi|kardesimi|abimi|babami|annemi|arkadasimi|beni) (?:\w+ ){0,3}(?:polis|jandarma)\w* (?:aldi|almis|yakaladi)|iceri (?:aldi|alindi|atti)/,
 ];
@@ -63,8 +63,15 @@ const NOTICES_AND_LAWSUITS = [
   /(?:noterden|mahkeme\w*den|savciliktan|dairesinden|icradan|idaresinden|maliyeden|avukat\w*[dt]an) (?:\w+ ){0,3}(?:yazi|kagi[td]|evrak|mektup|zarf|bildirim)|(?:vergi cezasi|ret karari|red karari) (?:gel|kes|veril)/,
 ];
 
-/** Events that set an urgency level without a date. */
-export const EVENT_PATTERNS = {
-  high: joinPatterns([...DETENTION, ...SHORT_LIMIT_DOCUMENTS, ...DANGER], 'g'),
-  medium: joinPatterns(NOTICES_AND_LAWSUITS, 'g'),
-};
+function createRules(urgency, patterns) {
+  return patterns.map(({ source }) => ({
+    urgency,
+    pattern: compilePattern`\b(?:${source})`,
+  }));
+}
+
+/** Events that set an urgency level without a date. One joined pattern would take five times as long to compile. */
+export const EVENT_RULES = [
+  ...createRules('high', [...DETENTION, ...SHORT_LIMIT_DOCUMENTS, ...DANGER]),
+  ...createRules('medium', NOTICES_AND_LAWSUITS),
+];
