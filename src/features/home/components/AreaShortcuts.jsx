@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -spacing.gutter },
   tiles: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   tile: {
-    minWidth: 92,
+    minWidth: 80,
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,

@@ -12,7 +12,7 @@ let collectEvidence = null;
  * @param {string} text
  * @param {{ now?: Date | number }} [options] `now` anchors dates such as "by Friday".
  * @returns {{ area: string | null, altAreas: string[], confidence: number, urgency: 'low' | 'medium' | 'high' }}
- *   `area` is null when `confidence`, the probability of the most likely area, is below 0.4.
+ *   `area` is null when the calibrated `confidence` in the most likely area is below 0.4.
  */
 export function classifyIssue(text, { now = Date.now() } = {}) {
   collectEvidence ??= createEvidenceCollector(

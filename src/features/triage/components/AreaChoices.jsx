@@ -44,11 +44,7 @@ export function AreaChoices({ draft, actions }) {
         areas={listAlternativeAreas(draft)}
         onSelect={actions.continueWithArea}
       />
-      <AreaPicker
-        key={draft.createdAt}
-        initialArea={draft.area}
-        onChange={actions.changeArea}
-      />
+      <AreaPicker value={draft.area} onChange={actions.changeArea} />
     </>
   );
 }

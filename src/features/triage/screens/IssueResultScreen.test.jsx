@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
+import { listIssueDrafts } from '../api/issueDraftStorage';
 import { createDraft, renderWithDrafts } from '../testing/renderWithDrafts';
 import { IssueResultScreen } from './IssueResultScreen';
 
@@ -65,6 +66,15 @@ it('changes the area by hand', async () => {
   await pressButton('Done');
 
   expect(await screen.findByText('See Family lawyers')).toBeOnTheScreen();
+});
+
+it('opens the picker on the current area', async () => {
+  const { storage } = await renderResult();
+
+  await pressButton('Choose another area');
+  await pressButton('Done');
+
+  expect(await listIssueDrafts(storage)).toMatchObject([{ area: 'tenancy' }]);
 });
 
 it('keeps the suggestion as an alternative to a manual choice', async () => {

@@ -95,6 +95,7 @@ export function isDemandedDate(mention) {
   return isCued && !isPast(mention);
 }
 
+/** For a distant expression such as "next month", which only a proceeding makes a deadline. */
 export function isProceedingDate(mention) {
   return hasNearbyProceeding(mention) && !isPast(mention);
 }
