@@ -7,7 +7,7 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
-from rest_framework.exceptions import NotFound
+from rest_framework.generics import get_object_or_404
 
 from terazi.accounts.models import User
 from terazi.consultations import constants, errors, policies
@@ -21,6 +21,7 @@ from terazi.consultations.transitions import (
     lock_open_consultations,
     transition_consultation,
 )
+from terazi.core.errors import IdConflictError
 from terazi.lawyers.choices import Area, ConsultationType, LateCancellationPolicy
 from terazi.lawyers.models import LawyerProfile
 from terazi.lawyers.slots import SLOT_DURATION
@@ -44,7 +45,7 @@ def create_consultation(*, client: User, request: BookingRequest) -> Consultatio
     lawyer = _lock_participants(lawyer_id=request.lawyer_id, client_id=client.id)
     if existing_consultation := Consultation.objects.filter(id=request.consultation_id).first():
         if existing_consultation.client_id != client.id:
-            raise errors.IdConflictError
+            raise IdConflictError
         return existing_consultation
 
     _check_offer(lawyer, request)
@@ -97,10 +98,8 @@ def reschedule_consultation(
 def _lock_participants(*, lawyer_id: UUID | None, client_id: UUID) -> LawyerProfile:
     """The exclusion constraints alone also prevent an overlap, but can deadlock in doing so."""
     lawyers = LawyerProfile.objects.verified().select_for_update(no_key=True)
-    lawyer = lawyers.filter(pk=lawyer_id).first() if lawyer_id else None
-    if lawyer is None:
-        raise NotFound
-    User.objects.select_for_update(no_key=True).only("id").get(id=client_id)
+    lawyer = get_object_or_404(lawyers, pk=lawyer_id)
+    get_object_or_404(User.objects.select_for_update(no_key=True).only("id"), id=client_id)
     return lawyer
 
 

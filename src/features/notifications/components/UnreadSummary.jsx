@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Row, Text } from '../../../components';
 import {
@@ -23,9 +24,14 @@ export function UnreadSummary() {
         label={t('markAllRead')}
         variant="link"
         size="small"
+        style={styles.button}
         loading={markRead.isPending}
         onPress={() => markRead.mutate({})}
       />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: 0 },
+});

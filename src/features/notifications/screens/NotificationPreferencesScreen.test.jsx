@@ -52,6 +52,7 @@ it('restores the switch when saving fails', async () => {
 
   await userEvent.press(remindersSwitch);
 
+  await screen.findByText(/Terazi cannot be reached/);
   await waitFor(() => expect(remindersSwitch).toBeChecked());
 });
 

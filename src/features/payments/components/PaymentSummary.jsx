@@ -29,7 +29,7 @@ export function PaymentSummary({ payment }) {
       <HeroCard>
         <Column gap="sm" align="center">
           <PaymentStateBadge payment={payment} />
-          <Text variant="display">{amount}</Text>
+          <Text variant="headline">{amount}</Text>
           <Text variant="caption" color="textMuted" align="center">
             {t(`states.${getPaymentState(payment)}.message`, { context: role })}
           </Text>

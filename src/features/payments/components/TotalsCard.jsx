@@ -31,7 +31,7 @@ export function TotalsCard({ monthlyTotals }) {
         <SectionLabel>
           {t('totals.currentMonth', { context: role })}
         </SectionLabel>
-        <Text variant="display">
+        <Text variant="headline">
           {formatAmount(getCapturedKurus(monthlyTotals, currentMonth))}
         </Text>
         <Text variant="caption" color="textMuted">

@@ -20,7 +20,10 @@ import { TotalsCard } from '../components/TotalsCard';
 import { useMonthlyTotalsQuery, usePaymentsQuery } from '../hooks/usePayments';
 
 const EMPTY_STATE_TABS = { client: 'Lawyers', lawyer: 'Availability' };
-const totalsSkeleton = <Skeleton height={184} radius={radii.card} />;
+const TOTALS_CARD_HEIGHT = 176;
+const totalsSkeleton = (
+  <Skeleton height={TOTALS_CARD_HEIGHT} radius={radii.card} />
+);
 
 export function PaymentsScreen({ navigation }) {
   const { t } = useTranslation('payments');
