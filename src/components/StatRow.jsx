@@ -41,5 +41,5 @@ export function StatRow({ items }) {
 }
 
 const styles = StyleSheet.create({
-  item: { flex: 1 },
+  item: { flexGrow: 1, flexShrink: 1, minWidth: '22%' },
 });

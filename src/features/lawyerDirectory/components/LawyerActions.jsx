@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow, Column, Text } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { spacing } from '../../../theme';
 import { hasAnyFee } from '../../profile';
 
 /** Returns which actions are possible, and the translation key of the reason if one is not. */
@@ -45,6 +47,7 @@ export function LawyerActions({ lawyer, area }) {
           icon={Phone}
           label={t('profile.callNow')}
           disabled={!canCall}
+          style={styles.callButton}
           onPress={() => navigation.navigate('InstantCall', params)}
         />
         <Button
@@ -56,3 +59,7 @@ export function LawyerActions({ lawyer, area }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  callButton: { paddingHorizontal: spacing.sm },
+});

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   Avatar,
@@ -31,8 +30,8 @@ export const LawyerCard = memo(function LawyerCard({ lawyer, onOpen }) {
           size={56}
         />
         <Column gap="none" flex={1}>
-          <Row gap="sm" align="flex-start">
-            <Text testID="lawyer-name" variant="subtitle" style={styles.name}>
+          <Row gap="xxs" justify="space-between" wrap>
+            <Text testID="lawyer-name" variant="subtitle">
               {formatLawyerName(lawyer.displayName)}
             </Text>
             {lawyer.online && <Badge tone="success" label={t('online')} />}
@@ -50,8 +49,4 @@ export const LawyerCard = memo(function LawyerCard({ lawyer, onOpen }) {
       <FeeRow fees={lawyer.fees} />
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  name: { flex: 1 },
 });

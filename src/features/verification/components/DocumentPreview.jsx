@@ -8,10 +8,9 @@ export function DocumentPreview({ uri, aspectRatio, children }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View style={[styles.frame, { aspectRatio }]}>
+    <View aria-hidden={Boolean(uri)} style={[styles.frame, { aspectRatio }]}>
       {uri ? (
         <Image
-          alt=""
           source={uri}
           contentFit="contain"
           cachePolicy="none"
