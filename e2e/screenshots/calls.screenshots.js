@@ -65,6 +65,14 @@ test('video call', async ({ openDevice }) => {
   await captureWithText(page, 'call.endingSoon', 'video-ending-soon');
   await getSwitch(page, 'audioOnly').click();
   await captureWithText(page, 'peer.ownAudioOnly', 'video-audio-only');
+});
+
+test('leaving a call', async ({ openDevice }) => {
+  const { consultation, clientPage: page } = await startScheduledCall(
+    openDevice,
+    { type: 'voice' },
+  );
+  await captureScreen(page, 'calls-voice');
 
   await getButton(page, 'calls:controls.minimize').click();
   await captureScreen(page, 'calls-bar');

@@ -2,37 +2,50 @@ import { expect } from '../support';
 
 const MEDIA_TIMEOUT_MS = 60_000;
 const SAMPLE_TIMEOUT_MS = 5000;
+// One machine encodes and decodes both sides of a call in software.
+const SMALL_VIDEO_CONSTRAINTS = { width: 320, height: 240, frameRate: 5 };
 
 /** Runs in the page before the app, and records its peer connections and captured tracks. */
-function recordWebRtcObjects(configurationOverrides) {
+function recordWebRtcObjects(overrides) {
   window.peerConnections = [];
   window.capturedTracks = [];
 
   window.RTCPeerConnection = class extends RTCPeerConnection {
     constructor(configuration) {
-      super({ ...configuration, ...configurationOverrides });
+      super({ ...configuration, ...overrides.configuration });
       window.peerConnections.push(this);
     }
   };
   const { mediaDevices } = navigator;
   const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
-  mediaDevices.getUserMedia = async constraints => {
-    const stream = await getUserMedia(constraints);
+  mediaDevices.getUserMedia = async ({ audio, video }) => {
+    const stream = await getUserMedia({
+      audio,
+      video: video && { ...video, ...overrides.videoConstraints },
+    });
     window.capturedTracks.push(...stream.getTracks());
     return stream;
   };
 }
 
-/** Opens a device of `account` whose media can be inspected. `configuration` applies to each peer connection. */
+/** Opens a device of `account` whose media can be inspected. `configuration` and `videoConstraints` override the app's. */
 export function openCallDevice(
   openDevice,
   account,
-  { configuration = {}, permissions = ['camera', 'microphone'] } = {},
+  {
+    configuration = {},
+    videoConstraints = SMALL_VIDEO_CONSTRAINTS,
+    permissions = ['camera', 'microphone'],
+  } = {},
 ) {
   return openDevice({
     account,
     permissions,
-    beforeLoad: page => page.addInitScript(recordWebRtcObjects, configuration),
+    beforeLoad: page =>
+      page.addInitScript(recordWebRtcObjects, {
+        configuration,
+        videoConstraints,
+      }),
   });
 }
 

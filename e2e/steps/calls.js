@@ -68,15 +68,19 @@ export async function openInstantCall(page, lawyer) {
 }
 
 /** Creates an online lawyer named `lawyerName` and a client, and opens Call now on the client's device. */
-export async function prepareInstantCall(openDevice, lawyerName) {
+export async function prepareInstantCall(
+  openDevice,
+  lawyerName,
+  deviceOptions,
+) {
   const { client, lawyer } = await createParticipants({
     fullName: lawyerName,
     areas: ['tenancy'],
     online: true,
   });
   const [clientPage, lawyerPage] = await Promise.all([
-    openCallDevice(openDevice, client),
-    openCallDevice(openDevice, lawyer),
+    openCallDevice(openDevice, client, deviceOptions),
+    openCallDevice(openDevice, lawyer, deviceOptions),
   ]);
   await openInstantCall(clientPage, lawyer);
   return { client, lawyer, clientPage, lawyerPage };

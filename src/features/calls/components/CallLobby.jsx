@@ -16,6 +16,13 @@ import { DeviceNotice } from './DeviceNotice';
 import { PeerPortrait } from './PeerPortrait';
 import { SelfView } from './SelfView';
 
+function getJoinLabelKey({ microphone, camera }) {
+  if (hasCaptureFailed(microphone)) {
+    return 'common:retry';
+  }
+  return hasCaptureFailed(camera) ? 'lobby.joinAudioOnly' : 'lobby.join';
+}
+
 /** Asks for the devices and previews the camera before the user joins. */
 export function CallLobby({
   consultation,
@@ -40,6 +47,7 @@ export function CallLobby({
   return (
     <Screen
       hero
+      offlineBanner={false}
       header={<CallHeader consultation={consultation} />}
       footer={
         <>
@@ -50,9 +58,7 @@ export function CallLobby({
             </Text>
           </Row>
           <Button
-            label={t(
-              hasCaptureFailed(camera) ? 'lobby.joinAudioOnly' : 'lobby.join',
-            )}
+            label={t(getJoinLabelKey({ microphone, camera }))}
             disabled={!isOnline || !isPeerKeyTrusted}
             onPress={onJoin}
           />

@@ -86,6 +86,7 @@ export function InstantCallForm({ lawyer, area, onLawyerStale }) {
   return (
     <Screen
       header={header}
+      offlineBanner={false}
       onRefresh={onLawyerStale}
       footer={
         <>

@@ -2,9 +2,9 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Spinner } from '../../../components';
+import { Icon, Spinner, Touchable } from '../../../components';
 import { usePlatform } from '../../../hooks/usePlatform';
-import { radii, spacing, useStyles } from '../../../theme';
+import { callColors, radii, spacing, useStyles } from '../../../theme';
 import { useStoreState } from '../hooks/useStoreState';
 import { isCaptureActive } from '../session/captureDevice';
 
@@ -27,12 +27,13 @@ export function SelfView({ localMedia, style, children }) {
             overlay
             style={StyleSheet.absoluteFill}
           />
-          <IconButton
-            icon={SwitchCamera}
-            label={t('controls.flipCamera')}
+          <Touchable
+            aria-label={t('controls.flipCamera')}
             onPress={localMedia.flipCamera}
             style={styles.flipButton}
-          />
+          >
+            <Icon icon={SwitchCamera} size={16} style={styles.flipIcon} />
+          </Touchable>
         </>
       )}
     </View>
@@ -51,5 +52,15 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.surface,
       overflow: 'hidden',
     },
-    flipButton: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
+    flipButton: {
+      position: 'absolute',
+      right: 0,
+      bottom: 0,
+      padding: spacing.xs + spacing.xxs,
+    },
+    flipIcon: {
+      padding: spacing.sm,
+      borderRadius: radii.pill,
+      backgroundColor: callColors.panel,
+    },
   });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { AppState } from 'react-native';
 
 import { createFakeWebrtc } from '../../../../test/platform/webrtc';
