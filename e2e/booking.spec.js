@@ -94,16 +94,16 @@ test('a new client describes an issue, books, pays and chats with the lawyer', a
     const consultations = await requestApi('GET', '/consultations', {
       account: lawyer,
     });
-    const messages = await requestApi(
+    const thread = await requestApi(
       'GET',
       `/consultations/${consultations.results[0].id}/messages`,
       { account: lawyer },
     );
-    const storedTexts = messages.results.map(({ ciphertext }) =>
+    const storedTexts = thread.messages.map(({ ciphertext }) =>
       atob(ciphertext),
     );
     expect(storedTexts).toHaveLength(2);
-    expect(JSON.stringify([messages, storedTexts])).not.toMatch(
+    expect(JSON.stringify([thread, storedTexts])).not.toMatch(
       /deposit|the lease/,
     );
   });

@@ -24,6 +24,7 @@ export function ScreenScrollBody({
   return (
     <>
       <KeyboardAwareScrollView
+        tabIndex={0}
         bottomOffset={
           CARET_MARGIN + (footer ? footerHeight - safeAreaInset : 0)
         }

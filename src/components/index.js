@@ -17,7 +17,6 @@ export { ErrorNotice } from './ErrorNotice';
 export { ErrorState } from './ErrorState';
 export { FadeIn } from './FadeIn';
 export { Field } from './Field';
-export { FieldError } from './FieldError';
 export { createFieldStyles } from './fieldStyles';
 export { FormTextField } from './FormTextField';
 export { Headline } from './Headline';

@@ -2,17 +2,14 @@ import { ConsultationDetailScreen } from './screens/ConsultationDetailScreen';
 import { ConsultationsScreen } from './screens/ConsultationsScreen';
 
 export { CompleteButton } from './components/CompleteButton';
-export { ConsultationCard } from './components/ConsultationCard';
 export { ConsultationSummary } from './components/ConsultationSummary';
 export { ConsultationSync } from './components/ConsultationSync';
 export { DeadlineBadge } from './components/DeadlineBadge';
 export { NextConsultationCard } from './components/NextConsultationCard';
 export { RequestActions } from './components/RequestActions';
-export { StatusBadge } from './components/StatusBadge';
 export { StatusCard } from './components/StatusCard';
 export {
   useCancelConsultation,
-  useCompleteConsultation,
   useConfirmConsultation,
   useCreateConsultation,
   useDeclineConsultation,

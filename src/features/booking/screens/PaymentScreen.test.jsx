@@ -151,7 +151,7 @@ describe('the first booking', () => {
     await pressPay();
 
     expect(
-      await screen.findByText('Enter your first name and surname.'),
+      await screen.findByText('Enter your first and last name.'),
     ).toBeOnTheScreen();
     expect(mockApi.history.post).toHaveLength(0);
   });

@@ -23,6 +23,10 @@ export function BookingOptions({ consultation }) {
   const cancelSheet = useSheet();
   const { id, status, cancellationCostKurus, freeCancellationUntil } =
     consultation;
+  // A lawyer declines a request instead of cancelling it.
+  const showsOptions =
+    isActionPermitted(consultation, 'cancel') &&
+    !isActionPermitted(consultation, 'decline');
   const offlineReason = isOnline ? null : t('common:offline.action');
 
   function describeCancellationCost() {
@@ -41,7 +45,7 @@ export function BookingOptions({ consultation }) {
 
   return (
     <>
-      {isActionPermitted(consultation, 'cancel') && (
+      {showsOptions && (
         <ListCard>
           {status === 'confirmed' && (
             <ListRow

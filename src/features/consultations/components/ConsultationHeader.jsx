@@ -9,13 +9,14 @@ import { JoinButton } from './JoinButton';
 
 const MIN_WIDTH_FOR_AVATAR_AND_BUTTON = 375;
 
-/** The other participant, the time and status, and the Join button. */
+/** The other participant, the time, and either the Join button or the final status. */
 export function ConsultationHeader({ consultation, below }) {
   const { t } = useTranslation('consultations');
-  const { formatDay, formatTime } = useFormatters();
+  const { formatDayAndTime } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
   const { name, avatarName, photoUrl } = useCounterpart(consultation);
-  const { start, status } = consultation;
+  const { start, status, endReason } = consultation;
+  const time = formatDayAndTime(start);
   const showsJoinButton = hasOpenCall(consultation);
   const showsAvatar =
     !showsJoinButton || width / fontScale >= MIN_WIDTH_FOR_AVATAR_AND_BUTTON;
@@ -23,7 +24,7 @@ export function ConsultationHeader({ consultation, below }) {
   return (
     <ScreenHeader
       title={name}
-      subtitle={`${formatDay(start)} ${formatTime(start)} · ${t(`statuses.${status}`)}`}
+      subtitle={endReason ? `${time} · ${t(`statuses.${status}`)}` : time}
       leading={
         showsAvatar && (
           <Avatar name={avatarName} photoUrl={photoUrl} size={40} />

@@ -89,9 +89,7 @@ describe('joining', () => {
     await renderDetailsTab({ status: 'confirmed' });
 
     expect(screen.getByRole('button', { name: 'Join call' })).toBeDisabled();
-    expect(
-      screen.getByText(/You can join the call from .*14:20/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/You can join from .*14:20/)).toBeOnTheScreen();
   });
 
   it('is enabled by the refetch at staleAt', async () => {
