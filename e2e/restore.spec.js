@@ -132,7 +132,8 @@ test('a QR code transfer opens the history on a second device', async ({
   const client = await createAccount('client');
   const oldDevice = await openDevice({ account: client });
   const conversation = await startConversation(oldDevice, client);
-  await replyAsLawyer(openDevice, conversation);
+  const lawyerPage = await replyAsLawyer(openDevice, conversation);
+  await lawyerPage.close();
   const newDevice = await openDevice();
   await signIn(newDevice, client);
 

@@ -12,20 +12,24 @@ import { RecoveryCodeCheckStep } from '../components/RecoveryCodeCheckStep';
 import { RecoveryCodeDisplayStep } from '../components/RecoveryCodeDisplayStep';
 import { useSaveBackup } from '../hooks/useSaveBackup';
 
-const CHECKED_WORD_COUNT = 3;
-const WORDS_PER_CHECK = RECOVERY_CODE_WORD_COUNT / CHECKED_WORD_COUNT;
+const WORDS_PER_THIRD = RECOVERY_CODE_WORD_COUNT / 3;
 
-/** `checkedIndexes` has one random index from each third of the code. */
+/** Always includes the last word, which a small screen shows only after scrolling. */
+function chooseCheckedIndexes() {
+  const [firstByte, secondByte] = generateRandomBytes(2);
+  return [
+    firstByte % WORDS_PER_THIRD,
+    WORDS_PER_THIRD + (secondByte % WORDS_PER_THIRD),
+    RECOVERY_CODE_WORD_COUNT - 1,
+  ];
+}
+
 function generateRecoveryCode() {
   const secret = generateRandomBytes(RECOVERY_SECRET_SIZE_BYTES);
   return {
     backup: { id: generateUuid(), secret },
     words: encodeRecoveryCode(secret),
-    checkedIndexes: Array.from(
-      generateRandomBytes(CHECKED_WORD_COUNT),
-      (byte, checkIndex) =>
-        checkIndex * WORDS_PER_CHECK + (byte % WORDS_PER_CHECK),
-    ),
+    checkedIndexes: chooseCheckedIndexes(),
   };
 }
 

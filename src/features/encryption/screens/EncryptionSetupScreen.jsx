@@ -13,17 +13,7 @@ export function EncryptionSetupScreen({ navigation }) {
   const { finishSetup } = useSetupProgress();
 
   return (
-    <Screen
-      contentStyle={styles.content}
-      plainFooter
-      footer={
-        <Button
-          variant="secondary"
-          label={t('setup.skip')}
-          onPress={finishSetup}
-        />
-      }
-    >
+    <Screen>
       <Introduction
         icon={ShieldCheck}
         label={t('backup.title')}
@@ -38,11 +28,15 @@ export function EncryptionSetupScreen({ navigation }) {
       <Notice tone="warning" style={styles.warning}>
         {t('setup.warning')}
       </Notice>
+      <Button
+        variant="secondary"
+        label={t('setup.skip')}
+        onPress={finishSetup}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 0 },
   warning: { marginTop: 'auto' },
 });
