@@ -55,7 +55,7 @@ export function BirthDateField({ form }) {
           placeholder={t('fields.birthDatePlaceholder')}
           icon={Cake}
           inputMode="numeric"
-          autoComplete="birthdate-full"
+          autoComplete="off"
           onChangeText={typedText => changeText(maskBirthDateInput(typedText))}
           style={styles.input}
         />

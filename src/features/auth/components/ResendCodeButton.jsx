@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, showToast } from '../../../components';
+import { Button, Row, showToast, Text } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServerNow } from '../../../hooks/useServerNow';
+import { sizes } from '../../../theme';
 import { resendCode } from '../api/authApi';
 
 export function ResendCodeButton({ pendingCode, onResent }) {
@@ -21,17 +23,24 @@ export function ResendCodeButton({ pendingCode, onResent }) {
   const remainingMs = Date.parse(resendAvailableAt) - now;
 
   return (
-    <Button
-      variant="link"
-      size="small"
-      label={
-        remainingMs > 0
-          ? t('code.resendIn', { time: formatCountdown(remainingMs) })
-          : t('code.resend')
-      }
-      disabled={remainingMs > 0}
-      loading={resend.isPending}
-      onPress={() => resend.mutate()}
-    />
+    <Row justify="center" style={styles.row}>
+      {remainingMs > 0 ? (
+        <Text variant="label" color="textMuted" tabular>
+          {t('code.resendIn', { time: formatCountdown(remainingMs) })}
+        </Text>
+      ) : (
+        <Button
+          variant="link"
+          size="small"
+          label={t('code.resend')}
+          loading={resend.isPending}
+          onPress={() => resend.mutate()}
+        />
+      )}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget },
+});

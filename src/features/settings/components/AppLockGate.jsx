@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -17,6 +18,7 @@ const TopmostOverlay = Platform.select({
  * They stay mounted, so that a call continues.
  */
 export function AppLockGate({ children }) {
+  const { t } = useTranslation('settings');
   const { appLock } = usePlatform();
   const { isLocked, requestUnlock } = useAppLock();
 
@@ -37,7 +39,7 @@ export function AppLockGate({ children }) {
         {children}
       </View>
       {isLocked && (
-        <TopmostOverlay>
+        <TopmostOverlay aria-label={t('appLock.title')}>
           <LockScreen onUnlock={requestUnlock} />
         </TopmostOverlay>
       )}

@@ -14,6 +14,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { SubmitFooter } from '../../auth';
 import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
 import { FactList } from '../components/FactList';
+import { ForgotPasswordButton } from '../components/ForgotPasswordButton';
 import { NavigationRow } from '../components/NavigationRow';
 
 const CONSEQUENCES_BY_ROLE = {
@@ -65,6 +66,7 @@ export function DeleteAccountScreen() {
           screen="DataExport"
         />
       </ListCard>
+      <ForgotPasswordButton />
       <DeleteAccountSheet {...sheet.props} />
     </Screen>
   );

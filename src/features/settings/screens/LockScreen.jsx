@@ -17,6 +17,7 @@ export function LockScreen({ onUnlock }) {
   return (
     <Screen
       hero
+      scroll={false}
       offlineBanner={false}
       footer={
         <Button
