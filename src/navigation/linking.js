@@ -1,11 +1,10 @@
-import { createURL } from 'expo-linking';
 import { getStateFromPath } from '@react-navigation/native';
 
 const CONSULTATION_PATH = /^\/?consultations\/[0-9a-f-]{36}$/;
 
 /** Opens terazi://consultations/<id>. Any other link only opens the app. */
 export const linking = {
-  prefixes: [createURL('')],
+  prefixes: ['terazi://'],
   config: {
     initialRouteName: 'Tabs',
     screens: { ConsultationDetail: 'consultations/:consultationId' },
