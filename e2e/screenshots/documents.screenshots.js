@@ -25,6 +25,15 @@ const WORD_FILE = {
   buffer: Buffer.alloc(1_300_000),
 };
 
+async function renderNoticeImage(context) {
+  const page = await context.newPage();
+  await page.setContent(`<article style="height: 420px; padding: 40px; font: 13px/2 serif">
+    <h3>İHTARNAME</h3><p>Kiralananın otuz gün içinde tahliye edilmesini ihtar ederim.</p></article>`);
+  const image = await page.getByRole('article').screenshot();
+  await page.close();
+  return image;
+}
+
 test('list and viewer', async ({ openDevice }) => {
   const { client, lawyer } = await createConversation();
   const page = await openThread(openDevice, client, lawyer);
@@ -35,7 +44,7 @@ test('list and viewer', async ({ openDevice }) => {
   const image = {
     name: 'IMG_2041.png',
     mimeType: 'image/png',
-    buffer: await page.screenshot(),
+    buffer: await renderNoticeImage(page.context()),
   };
   await openDetailTab(page, 'messages');
   for (const [type, file] of Object.entries({
