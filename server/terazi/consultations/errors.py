@@ -38,11 +38,6 @@ class LawyerOfflineError(DomainError):
     default_detail = "mode=instant requires a lawyer who is online."
 
 
-class IdConflictError(DomainError):
-    default_code = "id_conflict"
-    default_detail = "id belongs to another client's consultation."
-
-
 class HoldLimitReachedError(DomainError):
     status_code = status.HTTP_429_TOO_MANY_REQUESTS
     default_code = "hold_limit_reached"
