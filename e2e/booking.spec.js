@@ -94,16 +94,14 @@ test('a new client describes an issue, books, pays and chats with the lawyer', a
     const consultations = await requestApi('GET', '/consultations', {
       account: lawyer,
     });
-    const thread = await requestApi(
+    const messages = await requestApi(
       'GET',
       `/consultations/${consultations.results[0].id}/messages`,
       { account: lawyer },
     );
-    const storedTexts = thread.messages.map(({ ciphertext }) =>
-      atob(ciphertext),
-    );
+    const storedTexts = messages.map(({ ciphertext }) => atob(ciphertext));
     expect(storedTexts).toHaveLength(2);
-    expect(JSON.stringify([thread, storedTexts])).not.toMatch(
+    expect(JSON.stringify([messages, storedTexts])).not.toMatch(
       /deposit|the lease/,
     );
   });
