@@ -111,6 +111,8 @@ if S3_BUCKET := env.str("S3_BUCKET", default=""):
             "access_key": get_required_variable("S3_ACCESS_KEY"),
             "secret_key": get_required_variable("S3_SECRET_KEY"),
             "region_name": env.str("S3_REGION", default="us-east-1"),
+            # By default a download is held in memory, whatever its size.
+            "max_memory_size": 1024 * 1024,
         },
     }
 

@@ -218,6 +218,8 @@ OPERATION_RULES = {
     "markNotificationsRead": Rule(SIGNED_IN),
     "getNotificationPreferences": Rule(SIGNED_IN),
     "updateNotificationPreferences": Rule(SIGNED_IN, {"reminders": False}),
+    # Operations
+    "getHealth": Rule(ANYONE),
 }
 
 FRAME_RULES = {

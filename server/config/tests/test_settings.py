@@ -47,6 +47,12 @@ def test_production_settings_refuse_a_missing_variable(name):
     assert f"Set the {name} environment variable" in run_deployment_check(environment).stderr
 
 
+def test_production_settings_refuse_a_short_verification_file_key():
+    result = run_deployment_check({**PRODUCTION_ENVIRONMENT, "VERIFICATION_FILE_KEY": "c2hvcnQ="})
+
+    assert "VERIFICATION_FILE_KEY must be 32 bytes" in result.stderr
+
+
 def test_production_settings_refuse_an_empty_variable():
     result = run_deployment_check({**PRODUCTION_ENVIRONMENT, "SMS_SENDER": ""})
 

@@ -12,6 +12,7 @@ from django.utils.module_loading import autodiscover_modules
 # A queued run is discarded after this delay, so that runs do not accumulate without a worker.
 PERIODIC_TASK_MAX_QUEUE_DELAY = timedelta(minutes=1)
 LAST_RUN_RETENTION = timedelta(days=7)
+FIRST_CHECK_KEY = "first-overdue-check"
 
 
 def enqueue_on_commit(task: Task, **task_arguments: Any) -> None:
@@ -51,6 +52,22 @@ def get_periodic_task_intervals() -> dict[str, timedelta]:
 
 def get_last_run_time(task_name: str) -> datetime | None:
     return cache.get(_get_last_run_key(task_name))
+
+
+def list_overdue_task_names() -> list[str]:
+    """Return the periodic tasks that have missed two runs, allowing for their time in the queue.
+
+    A task with no recorded run, as after Redis restarts empty, is timed from the first call.
+    """
+    now = timezone.now()
+    cache.add(FIRST_CHECK_KEY, now, LAST_RUN_RETENTION.total_seconds())
+    first_call_time = cache.get(FIRST_CHECK_KEY, now)
+    return [
+        task_name
+        for task_name, interval in get_periodic_task_intervals().items()
+        if now - (get_last_run_time(task_name) or first_call_time)
+        > 2 * interval + PERIODIC_TASK_MAX_QUEUE_DELAY
+    ]
 
 
 def _get_last_run_key(task_name: str) -> str:
