@@ -6,7 +6,7 @@ import {
 } from './steps/lawyerDirectory';
 import { createAccount, expect, t, test } from './support';
 
-/** Resolves with the first three names below the filter bar. The list recycles rows out of DOM order. */
+/** Resolves with the first three names below the filter bar. */
 async function listVisibleNames(page) {
   await page.getByTestId('lawyer-name').first().waitFor();
   return page.getByTestId('lawyer-name').evaluateAll(elements =>
@@ -16,7 +16,6 @@ async function listVisibleNames(page) {
         top: element.getBoundingClientRect().top,
       }))
       .filter(({ top }) => top > 140)
-      .sort((a, b) => a.top - b.top)
       .slice(0, 3)
       .map(({ name }) => name),
   );

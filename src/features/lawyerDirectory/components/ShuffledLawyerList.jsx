@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { FadeIn, RefreshControl, Text } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -10,6 +9,10 @@ import { spacing } from '../../../theme';
 import { useShuffledLawyers } from '../hooks/useShuffledLawyers';
 import { LawyerCard } from './LawyerCard';
 
+const INITIAL_CARD_COUNT = 6;
+const MOUNTED_VIEWPORT_COUNT = 9;
+
+/** Not a FlashList, which loses its scroll offset if it is measured while its screen is hidden. */
 export function ShuffledLawyerList({ lawyers, area, onRefresh }) {
   const { t } = useTranslation('lawyerDirectory');
   const { formatNumber } = useFormatters();
@@ -21,7 +24,7 @@ export function ShuffledLawyerList({ lawyers, area, onRefresh }) {
   );
 
   return (
-    <FlashList
+    <FlatList
       data={shuffledLawyers}
       keyExtractor={lawyer => lawyer.id}
       renderItem={({ item, index }) => (
@@ -38,7 +41,12 @@ export function ShuffledLawyerList({ lawyers, area, onRefresh }) {
         </Text>
       }
       // An unscrolled list shows a lawyer who is inserted first; a scrolled one stays where it is.
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
+      maintainVisibleContentPosition={{
+        minIndexForVisible: 0,
+        autoscrollToTopThreshold: 1,
+      }}
+      initialNumToRender={INITIAL_CARD_COUNT}
+      windowSize={MOUNTED_VIEWPORT_COUNT}
       refreshControl={<RefreshControl onRefresh={onRefresh} />}
     />
   );
