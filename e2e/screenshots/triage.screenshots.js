@@ -52,25 +52,22 @@ test('result', async () => {
   await captureScreen(page, 'triage-edit');
 });
 
-test('high urgency', async () => {
+test('high urgency, could not decide, and saved issues', async () => {
   await describeIssue(page, issues.high);
   await captureScreen(page, 'triage-result-high');
 
   await getButton(page, 'triage:emergency.title').click();
   await captureScreen(page, 'triage-emergency');
-});
 
-test('could not decide', async () => {
+  await getButton(page, 'common:close').click();
+  await getButton(page, 'common:back').click();
   await describeIssue(page, issues.undecided);
   await captureScreen(page, 'triage-result-undecided');
-});
 
-test('saved issues', async () => {
+  await getButton(page, 'common:back').click();
+  await describeIssue(page, issues.medium);
+  await getButton(page, 'common:back').click();
   const texts = Object.values(issues);
-  for (const text of texts) {
-    await describeIssue(page, text);
-    await getButton(page, 'common:back').click();
-  }
   const seeAllButton = page.getByRole('button', {
     name: t('triage:drafts.seeAll', { total: texts.length }),
   });

@@ -74,3 +74,7 @@ export async function approveApplication(page, fullName) {
   await getButton(page, 'verification:approve.action').click();
   await getButton(page, 'verification:approve.confirm').click();
 }
+
+export function openDecisions(page) {
+  return page.getByRole('tab', { name: t('navigation:Decisions') }).click();
+}
