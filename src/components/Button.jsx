@@ -39,6 +39,7 @@ export function Button({
       style={[
         styles.button,
         styles[size],
+        variant === 'link' && styles.link,
         background && { backgroundColor: colors[background] },
         border && { borderWidth: 1, borderColor: colors[border] },
         loading && styles.loading,
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: sizes.button, paddingHorizontal: spacing.xl },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  link: { minWidth: sizes.touchTarget, paddingHorizontal: 0 },
   loading: { opacity: 1 },
 });

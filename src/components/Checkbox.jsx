@@ -18,7 +18,7 @@ export function Checkbox({
 }) {
   return (
     <View>
-      <Row gap="xs">
+      <Row gap="sm">
         <Touchable
           role="checkbox"
           aria-label={label}
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    paddingVertical: spacing.xs,
   },
 });

@@ -6,6 +6,7 @@ import { Column } from './Column';
 import { FadeIn } from './FadeIn';
 import { Rings } from './Rings';
 import { Text } from './Text';
+import { useLayoutSize } from './useLayoutSize';
 
 /** An illustration, a title, a sentence and an `action` (the props of a `Button`), centred in the free space. */
 export function EmptyState({
@@ -17,9 +18,11 @@ export function EmptyState({
   style,
   children,
 }) {
+  const { isStacked } = useLayoutSize();
+
   return (
     <FadeIn style={[styles.container, style]}>
-      <Rings icon={icon} size={compact ? 120 : 200} />
+      <Rings icon={icon} size={compact || isStacked ? 120 : 200} />
       <Column gap="sm" style={styles.text}>
         <Text
           role="heading"

@@ -7,10 +7,12 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLayoutSize } from './useLayoutSize';
 
 /**
  * A row with an icon tile or `leading` node, a title, a subtitle, and a `value` or `trailing` node.
  * With `onPress` it is a button with a chevron. `compact` removes the vertical padding.
+ * A disabled row keeps its text readable, because the subtitle gives the reason.
  */
 export function ListRow({
   title,
@@ -26,17 +28,27 @@ export function ListRow({
   style,
   ...containerProps
 }) {
-  const isPressable = Boolean(containerProps.onPress);
-  const Container = isPressable ? Touchable : View;
+  const { isStacked } = useLayoutSize();
+  const { onPress, disabled } = containerProps;
+  const Container = onPress ? Touchable : View;
+  const titleColor = destructive ? 'danger' : 'text';
+  const valueText = value ? (
+    <Text variant="label" color="textMuted" style={!isStacked && styles.value}>
+      {value}
+    </Text>
+  ) : null;
 
   return (
     <Container
       style={[styles.row, !compact && styles.padded, style]}
       {...containerProps}
     >
-      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+      {icon && !isStacked && (
+        <IconTile icon={icon} tone={disabled ? 'neutral' : iconTone} />
+      )}
+      {leading}
       <Column gap="none" flex={1}>
-        <Text variant="subtitle" color={destructive ? 'danger' : 'text'}>
+        <Text variant="subtitle" color={disabled ? 'textMuted' : titleColor}>
           {title}
         </Text>
         {subtitle ? (
@@ -44,19 +56,13 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && valueText}
       </Column>
-      {value ? (
-        <Text
-          variant="label"
-          color="textMuted"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      ) : null}
+      {!isStacked && valueText}
       {trailing}
-      {isPressable && chevron && <Icon icon={ChevronRight} color="textMuted" />}
+      {onPress && chevron && !disabled && (
+        <Icon icon={ChevronRight} color="textMuted" />
+      )}
     </Container>
   );
 }
@@ -67,7 +73,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    opacity: 1,
   },
   padded: { paddingVertical: spacing.md },
-  value: { maxWidth: '40%' },
+  value: { maxWidth: '40%', textAlign: 'right' },
 });

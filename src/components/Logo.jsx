@@ -1,6 +1,7 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { StyleSheet } from 'react-native';
 
+import { themes } from '../theme';
 import { HeroBackground } from './HeroBackground';
 import { Icon } from './Icon';
 
@@ -19,5 +20,11 @@ export function Logo({ size = 40, icon = Scale }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center' },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: themes.dark.colors.border,
+    overflow: 'hidden',
+  },
 });

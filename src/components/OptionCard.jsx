@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -33,6 +34,7 @@ export function OptionCard({
       aria-busy={loading}
       highlighted={selected}
       disabled={disabled || loading}
+      style={[styles.card, disabled && styles.disabled]}
       {...cardProps}
     >
       <ListRow
@@ -41,8 +43,14 @@ export function OptionCard({
         iconTone={iconTone}
         title={title}
         subtitle={subtitle}
-        trailing={loading ? <Spinner aria-hidden /> : indicator}
+        disabled={disabled}
+        trailing={loading ? <Spinner aria-hidden /> : !disabled && indicator}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { opacity: 1 },
+  disabled: { backgroundColor: 'transparent' },
+});

@@ -11,6 +11,7 @@ import { ScreenScrollBody } from './ScreenScrollBody';
 /**
  * The root of every screen: safe areas, a pinned `header`, the offline banner, the content, and a
  * `footer` that stays above the keyboard. Pass `scroll={false}` when the content is a virtualized list.
+ * `scrollRef` receives the content's `ScrollView`.
  */
 export function Screen({
   header,
@@ -21,6 +22,7 @@ export function Screen({
   hero = false,
   offlineBanner = true,
   onRefresh,
+  scrollRef,
   contentStyle,
   testID,
   children,
@@ -53,6 +55,7 @@ export function Screen({
           contentStyle,
         ]}
         onRefresh={onRefresh}
+        scrollRef={scrollRef}
       >
         {children}
       </Body>

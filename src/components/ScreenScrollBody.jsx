@@ -16,6 +16,7 @@ export function ScreenScrollBody({
   footer,
   contentStyle,
   onRefresh,
+  scrollRef,
   children,
 }) {
   const { safeAreaInset, tabBarHeight } = useBottomInsets();
@@ -24,6 +25,7 @@ export function ScreenScrollBody({
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         tabIndex={0}
         bottomOffset={
           CARET_MARGIN + (footer ? footerHeight - safeAreaInset : 0)

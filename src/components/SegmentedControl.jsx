@@ -6,11 +6,13 @@ import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLayoutSize } from './useLayoutSize';
 
 /** Tabs within a screen. Each of `options` is `{ value, label, icon?, badgeCount?, disabled? }`. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
   const { t } = useTranslation('common');
   const styles = useStyles(createStyles);
+  const { isNarrow, isStacked } = useLayoutSize();
 
   return (
     <View role="tablist" aria-label={label} style={[styles.track, style]}>
@@ -33,10 +35,10 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             aria-selected={isSelected}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !isNarrow && styles.equalWidth]}
           >
             <View style={[styles.content, isSelected && styles.selected]}>
-              {option.icon && (
+              {option.icon && !isStacked && (
                 <Icon icon={option.icon} size={16} color={color} />
               )}
               <Text
@@ -62,11 +64,13 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       paddingHorizontal: spacing.xs,
       borderRadius: radii.notice,
       backgroundColor: colors.surfaceMuted,
     },
     segment: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+    equalWidth: { flexBasis: 0 },
     content: {
       flexGrow: 1,
       minHeight: 38,
@@ -74,7 +78,7 @@ const createStyles = ({ colors }) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: 6,
-      paddingHorizontal: spacing.sm,
+      paddingHorizontal: spacing.xs,
       borderRadius: radii.notice - spacing.xs,
     },
     selected: { backgroundColor: colors.primary },

@@ -10,7 +10,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }) {
       accessibilityHint={rowProps.subtitle}
       aria-checked={value}
       onPress={() => onValueChange(!value)}
-      trailing={<SwitchTrack value={value} />}
+      trailing={<SwitchTrack value={value} dimmed={rowProps.disabled} />}
       chevron={false}
       {...rowProps}
     />

@@ -4,14 +4,14 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { motion, radii, useStyles } from '../theme';
+import { motion, opacities, radii, useStyles } from '../theme';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 3;
 
 /** The track and thumb that `Switch` and `SwitchRow` draw. */
-export function SwitchTrack({ value }) {
+export function SwitchTrack({ value, dimmed = false }) {
   const styles = useStyles(createStyles);
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
@@ -24,7 +24,13 @@ export function SwitchTrack({ value }) {
   }));
 
   return (
-    <View style={[styles.track, value && styles.activeTrack]}>
+    <View
+      style={[
+        styles.track,
+        value && styles.activeTrack,
+        dimmed && styles.dimmed,
+      ]}
+    >
       <Animated.View style={[styles.thumb, thumbPosition]} />
     </View>
   );
@@ -39,6 +45,7 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.inputBorder,
     },
     activeTrack: { backgroundColor: colors.online },
+    dimmed: { opacity: opacities.disabled },
     thumb: {
       width: THUMB_SIZE,
       height: THUMB_SIZE,

@@ -7,7 +7,12 @@ import {
   useTheme,
 } from '../theme';
 
-const LARGE_VARIANTS = ['display', 'headline'];
+// Large text scales less than body text, as the platforms' own styles do.
+const MAX_FONT_SCALES = {
+  display: COMPACT_MAX_FONT_SCALE,
+  headline: COMPACT_MAX_FONT_SCALE,
+  title: 1.6,
+};
 
 /** Text in a `variant` of the type scale. `color` is a colour token; `weight` overrides the variant's. */
 export function Text({
@@ -23,9 +28,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        LARGE_VARIANTS.includes(variant) ? COMPACT_MAX_FONT_SCALE : undefined
-      }
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         typography[variant],
         { color: colors[color], flexShrink: 1 },

@@ -17,7 +17,6 @@ export { ConsentGate } from './components/ConsentGate';
 export { ContactField } from './components/ContactField';
 export { FormScreen } from './components/FormScreen';
 export { PasswordField } from './components/PasswordField';
-export { SubmitFooter } from './components/SubmitFooter';
 export { useApiForm } from './hooks/useApiForm';
 export { ResetPasswordScreen };
 export { formatContact } from './utils/contact';

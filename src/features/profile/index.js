@@ -6,7 +6,6 @@ export { PracticeFields } from './components/PracticeFields';
 export { ProfileFacts } from './components/ProfileFacts';
 export { ProfilePhotoCard } from './components/ProfilePhotoCard';
 export { RegistrationFields } from './components/RegistrationFields';
-export { SaveButton } from './components/SaveButton';
 export {
   LAWYER_PROFILE_QUERY_KEY,
   useLawyerProfileMutation,

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, Row, Text } from '../../../components';
+import { spacing } from '../../../theme';
 
 /** A question and a link at the end of a form, such as "New to Terazi? Create account". */
 export function AlternativeAction({ question, label, onPress }) {
@@ -15,5 +16,5 @@ export function AlternativeAction({ question, label, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: 'auto' },
+  row: { marginTop: 'auto', columnGap: spacing.sm },
 });

@@ -5,11 +5,11 @@ import {
   Headline,
   Screen,
   ScreenHeader,
+  SubmitFooter,
   Text,
   UnsavedChangesGuard,
 } from '../../../components';
 import { spacing } from '../../../theme';
-import { SubmitFooter } from './SubmitFooter';
 
 /** The screen of a `useApiForm` form: an introduction, the fields, and a pinned submit button. */
 export function FormScreen({
@@ -21,6 +21,7 @@ export function FormScreen({
   description,
   submitButton,
   confirmsDiscard = false,
+  scrollRef,
   children,
 }) {
   return (
@@ -29,6 +30,7 @@ export function FormScreen({
         <ScreenHeader title={title} onBack={onBack} below={headerBelow} />
       }
       offlineBanner={false}
+      scrollRef={scrollRef}
       contentStyle={styles.content}
       footer={
         <SubmitFooter

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Rings } from '../../../components';
@@ -16,6 +17,7 @@ export function ConsentScreen() {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const scrollRef = useRef(null);
   const form = useApiForm({
     schema: consentFormSchema,
     defaultValues: { privacyNoticeRead: false, termsAccepted: false },
@@ -31,6 +33,7 @@ export function ConsentScreen() {
   return (
     <FormScreen
       form={form}
+      scrollRef={scrollRef}
       title={t('common:appName')}
       headline={t('consent.headline')}
       description={t('consent.description')}
@@ -38,7 +41,7 @@ export function ConsentScreen() {
     >
       <Rings icon={ScrollText} size={160} />
       <Card>
-        <ConsentFields control={form.control} />
+        <ConsentFields control={form.control} scrollRef={scrollRef} />
       </Card>
       <AlternativeAction
         question={t('consent.declineQuestion')}

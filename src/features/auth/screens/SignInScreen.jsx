@@ -65,6 +65,5 @@ const styles = StyleSheet.create({
   forgotPassword: {
     alignSelf: 'flex-end',
     marginTop: -spacing.md,
-    paddingHorizontal: 0,
   },
 });

@@ -1,5 +1,6 @@
 import Scale from 'lucide-react-native/icons/scale';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -25,6 +26,7 @@ const DEFAULT_VALUES = {
 
 export function SignUpScreen({ navigation }) {
   const { t, i18n } = useTranslation('auth');
+  const scrollRef = useRef(null);
   const form = useApiForm({
     schema: signUpFormSchema,
     defaultValues: DEFAULT_VALUES,
@@ -43,6 +45,7 @@ export function SignUpScreen({ navigation }) {
   return (
     <FormScreen
       form={form}
+      scrollRef={scrollRef}
       confirmsDiscard
       title={t('signUp.title')}
       onBack={() => navigation.popTo('Welcome')}
@@ -77,7 +80,7 @@ export function SignUpScreen({ navigation }) {
         onSubmitEditing={() => form.setFocus('birthDate')}
       />
       <BirthDateField form={form} />
-      <ConsentFields control={form.control} />
+      <ConsentFields control={form.control} scrollRef={scrollRef} />
       <AlternativeAction
         question={t('signUp.hasAccount')}
         label={t('signIn.title')}

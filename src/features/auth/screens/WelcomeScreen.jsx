@@ -98,6 +98,7 @@ const createStyles = ({ colors }) =>
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,
       backgroundColor: colors.background,
+      boxShadow: `0 -1px 0 ${colors.border}`,
     },
     description: { marginBottom: spacing.md },
   });

@@ -56,7 +56,12 @@ const createStyles = ({ colors }) =>
     row: { paddingVertical: spacing.sm, marginRight: -spacing.md },
     weekday: { minWidth: 40 },
     blocks: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-    touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+    // The hours stay readable while editing is disabled.
+    touchTarget: {
+      minHeight: sizes.touchTarget,
+      justifyContent: 'center',
+      opacity: 1,
+    },
     block: {
       padding: 10,
       borderRadius: radii.pill,

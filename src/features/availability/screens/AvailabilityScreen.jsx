@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -6,8 +7,9 @@ import {
   ScreenHeader,
   SegmentedControl,
   SkeletonList,
+  SubmitFooter,
 } from '../../../components';
-import { SaveButton, useLawyerProfileQuery } from '../../profile';
+import { useLawyerProfileQuery } from '../../profile';
 import { DaysOff } from '../components/DaysOff';
 import { FeeFields } from '../components/FeeFields';
 import { WeeklyHours } from '../components/WeeklyHours';
@@ -40,8 +42,14 @@ export function AvailabilityScreen({ navigation, route }) {
       renderContent: () => <FeeFields control={control} />,
     },
   };
+  const scrollRef = useRef(null);
   const sectionName = route.params?.section ?? 'hours';
   const { query, renderContent } = sections[sectionName];
+
+  function openSection(section) {
+    navigation.setParams({ section });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <Screen
@@ -57,7 +65,7 @@ export function AvailabilityScreen({ navigation, route }) {
                 label: t(`${value}.title`),
               }))}
               value={sectionName}
-              onChange={section => navigation.setParams({ section })}
+              onChange={openSection}
             />
           }
         />
@@ -65,7 +73,7 @@ export function AvailabilityScreen({ navigation, route }) {
       footer={
         sectionName === 'fees' &&
         isDirty && (
-          <SaveButton
+          <SubmitFooter
             label={t('fees.save')}
             loading={isSaving}
             onPress={saveFees}
@@ -73,6 +81,7 @@ export function AvailabilityScreen({ navigation, route }) {
         )
       }
       plainFooter
+      scrollRef={scrollRef}
       onRefresh={query.refetch}
     >
       <QueryBoundary query={query} skeleton={<SkeletonList leading="none" />}>

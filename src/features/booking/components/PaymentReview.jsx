@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  FooterNote,
   FormTextField,
   Screen,
   ScreenHeader,
@@ -52,11 +53,7 @@ export function PaymentReview({ consultation, onRefresh }) {
           {!form.isSubmitting && (
             <PaymentOutcomeNotice payment={payment} error={form.error} />
           )}
-          {!isOnline && (
-            <Text variant="caption" color="textMuted" align="center">
-              {t('offline')}
-            </Text>
-          )}
+          {!isOnline && <FooterNote>{t('offline')}</FooterNote>}
           <Button
             icon={Lock}
             label={t('payment.pay', { amount: formatAmount(feeKurus) })}

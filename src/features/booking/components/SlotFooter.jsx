@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, Row, Text } from '../../../components';
+import { Button, Column, Row, Text, useLayoutSize } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 
@@ -9,6 +9,8 @@ export function SlotFooter({ title, start, loading, onContinue }) {
   const { t } = useTranslation('booking');
   const { formatDateTime, formatTurkiyeTime } = useFormatters();
   const isOnline = useIsOnline();
+  const { isStacked } = useLayoutSize();
+  const Container = isStacked ? Column : Row;
 
   function describeSelection() {
     if (!isOnline) {
@@ -21,8 +23,8 @@ export function SlotFooter({ title, start, loading, onContinue }) {
   }
 
   return (
-    <Row>
-      <Column gap="none" flex={1}>
+    <Container>
+      <Column gap="none" flex={isStacked ? undefined : 1}>
         <Text variant="subtitle">{title}</Text>
         <Text aria-live="polite" variant="caption" color="textMuted">
           {describeSelection()}
@@ -34,6 +36,6 @@ export function SlotFooter({ title, start, loading, onContinue }) {
         loading={loading}
         onPress={onContinue}
       />
-    </Row>
+    </Container>
   );
 }

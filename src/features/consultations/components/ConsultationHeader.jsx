@@ -1,30 +1,24 @@
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-
-import { Avatar, ScreenHeader } from '../../../components';
+import { Avatar, ScreenHeader, useLayoutSize } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCounterpart } from '../hooks/useCounterpart';
 import { hasOpenCall } from '../utils/consultationState';
 import { JoinButton } from './JoinButton';
 
-const MIN_WIDTH_FOR_AVATAR_AND_BUTTON = 375;
-
-/** The other participant, the time, and either the Join button or the final status. */
+/** The other participant, the time, and the Join button of an open call. */
 export function ConsultationHeader({ consultation, below }) {
   const { t } = useTranslation('consultations');
-  const { formatDayAndTime } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const { formatDayAndTime, formatTurkiyeTime } = useFormatters();
+  const { isNarrow } = useLayoutSize();
   const { name, avatarName, photoUrl } = useCounterpart(consultation);
-  const { start, status, endReason } = consultation;
-  const time = formatDayAndTime(start);
+  const { start } = consultation;
+  const times = [formatDayAndTime(start), formatTurkiyeTime(start)];
   const showsJoinButton = hasOpenCall(consultation);
-  const showsAvatar =
-    !showsJoinButton || width / fontScale >= MIN_WIDTH_FOR_AVATAR_AND_BUTTON;
+  const showsAvatar = !showsJoinButton || !isNarrow;
 
   return (
     <ScreenHeader
       title={name}
-      subtitle={endReason ? `${time} · ${t(`statuses.${status}`)}` : time}
+      subtitle={times.filter(Boolean).join('\n')}
       leading={
         showsAvatar && (
           <Avatar name={avatarName} photoUrl={photoUrl} size={40} />

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { isActionPermitted } from '../utils/consultationState';
+import { RebookingActions } from './RebookingActions';
 import { RequestActions } from './RequestActions';
 
-/** The one thing that the user would do next in the consultation's status, apart from joining the call. */
+/** What the user would do next in the consultation's status, apart from joining the call. */
 export function NextAction({ consultation, onOpenMessages }) {
   const { t } = useTranslation('consultations');
   const navigation = useNavigation();
   const { role } = useCurrentUser();
-  const { id, lawyer, area, type, endReason } = consultation;
+  const { id, endReason } = consultation;
 
   if (isActionPermitted(consultation, 'pay')) {
     return (
@@ -36,16 +36,8 @@ export function NextAction({ consultation, onOpenMessages }) {
       />
     );
   }
-  if (endReason && role === 'client' && lawyer) {
-    return (
-      <Button
-        label={t('detail.bookAgain')}
-        icon={CalendarPlus}
-        onPress={() =>
-          navigation.navigate('BookSlot', { lawyerId: lawyer.id, area, type })
-        }
-      />
-    );
+  if (endReason && role === 'client') {
+    return <RebookingActions consultation={consultation} />;
   }
   return null;
 }

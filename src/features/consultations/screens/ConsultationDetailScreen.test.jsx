@@ -246,3 +246,27 @@ it('books again with the same lawyer, area and type', async () => {
     },
   ]);
 });
+
+it('offers the other lawyers of the area after a decline', async () => {
+  const { navigations } = await renderDetail({ status: 'declined' });
+
+  await pressButton('See other lawyers');
+
+  expect(navigations).toEqual([
+    {
+      name: 'Tabs',
+      params: { screen: 'Lawyers', params: { area: 'tenancy' } },
+    },
+  ]);
+});
+
+it('does not offer to book a lawyer whose verification was revoked', async () => {
+  await renderDetail({
+    status: 'cancelled',
+    endReason: 'verification_revoked',
+  });
+
+  await screen.findByRole('button', { name: 'See other lawyers' });
+
+  expect(screen.queryByRole('button', { name: 'Book again' })).toBeNull();
+});

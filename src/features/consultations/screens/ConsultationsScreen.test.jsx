@@ -116,6 +116,6 @@ it('keeps the list readable offline', async () => {
 
   await act(() => onlineManager.setOnline(false));
 
-  expect(screen.getByText(/You are offline/)).toBeOnTheScreen();
+  expect(screen.getByText('No internet connection')).toBeOnTheScreen();
   expect(screen.getByText('Av. Elif Karaca')).toBeOnTheScreen();
 });

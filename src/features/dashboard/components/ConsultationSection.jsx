@@ -1,18 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
 import {
-  Button,
   Card,
   ListRow,
   QueryBoundary,
   Section,
+  ShowMoreButton,
   SkeletonList,
 } from '../../../components';
 
 /** `children(consultations)` of the infinite `query`. `emptyRow` holds the props of a `ListRow`. */
 export function ConsultationSection({ label, query, emptyRow, children }) {
-  const { t } = useTranslation('dashboard');
-
   return (
     <Section label={label}>
       <QueryBoundary
@@ -30,14 +26,7 @@ export function ConsultationSection({ label, query, emptyRow, children }) {
           )
         }
       </QueryBoundary>
-      {query.hasNextPage && (
-        <Button
-          variant="ghost"
-          label={t('showMore')}
-          loading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </Section>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Card,
@@ -42,21 +43,25 @@ export function RequestCard({ consultation }) {
       >
         <Row>
           <DateTile date={start} />
-          <Column gap="none" flex={1}>
-            <Row gap="xxs" justify="space-between" wrap>
+          <Row wrap gap="xs" justify="space-between" flex={1}>
+            <Column gap="none" style={styles.details}>
               <Text variant="subtitle">{name}</Text>
-              <DeadlineBadge deadline={confirmationDeadline} />
-            </Row>
-            <Text variant="caption" color="textMuted">
-              {timeAndType.filter(Boolean).join(' · ')}
-            </Text>
-            <Text variant="caption" color="textMuted">
-              {t(`areas.${area}.shortName`)} · {formatAmount(feeKurus)}
-            </Text>
-          </Column>
+              <Text variant="caption" color="textMuted">
+                {timeAndType.filter(Boolean).join(' · ')}
+              </Text>
+              <Text variant="caption" color="textMuted">
+                {t(`areas.${area}.shortName`)} · {formatAmount(feeKurus)}
+              </Text>
+            </Column>
+            <DeadlineBadge deadline={confirmationDeadline} />
+          </Row>
         </Row>
       </Touchable>
       <RequestActions consultation={consultation} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { flexShrink: 1 },
+});

@@ -3,7 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, ButtonRow, Column, Text } from '../../../components';
+import { Button, ButtonRow, FooterNote } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../theme';
 import { hasAnyFee } from '../../profile';
@@ -35,12 +35,8 @@ export function LawyerActions({ lawyer, area }) {
   const params = { lawyerId: lawyer.id, area };
 
   return (
-    <Column gap="sm">
-      {reasonKey && (
-        <Text variant="caption" color="textMuted" align="center">
-          {t(reasonKey)}
-        </Text>
-      )}
+    <>
+      {reasonKey && <FooterNote>{t(reasonKey)}</FooterNote>}
       <ButtonRow>
         <Button
           variant="secondary"
@@ -56,7 +52,7 @@ export function LawyerActions({ lawyer, area }) {
           onPress={() => navigation.navigate('BookSlot', params)}
         />
       </ButtonRow>
-    </Column>
+    </>
   );
 }
 

@@ -11,7 +11,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 
 // The width that the longest area name and the labelled shuffle button need together.
 const MIN_WIDTH_FOR_SHUFFLE_LABEL = 388;
@@ -38,11 +38,7 @@ export function LawyerListHeader({ area, onChooseArea, onShuffle }) {
         onPress={onChooseArea}
         style={styles.areaButton}
       >
-        <Text
-          variant="headline"
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
+        <Text variant="headline" numberOfLines={1}>
           {areaName}
         </Text>
         <Icon icon={ChevronDown} />

@@ -1,11 +1,7 @@
-import Scale from 'lucide-react-native/icons/scale';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import {
   Divider,
-  EmptyState,
   QueryBoundary,
   Skeleton,
   SkeletonList,
@@ -13,6 +9,7 @@ import {
 import { spacing } from '../../../theme';
 import { useLawyersQuery } from '../hooks/useLawyerQueries';
 import { usePresenceUpdates } from '../hooks/usePresenceUpdates';
+import { EmptyResults } from './EmptyResults';
 import { ShuffledLawyerList } from './ShuffledLawyerList';
 
 /** The lawyers of `area` that match `filters`. A new `shuffleCount` gives a new order. */
@@ -23,7 +20,6 @@ export function LawyerResults({
   onClearFilters,
   onChooseArea,
 }) {
-  const { t } = useTranslation('lawyerDirectory');
   // `online` is applied on the device, so that a presence event can add a lawyer to the list.
   const { online, ...serverFilters } = filters;
   const lawyersQuery = useLawyersQuery({ area, ...serverFilters });
@@ -43,20 +39,14 @@ export function LawyerResults({
         />
       );
     }
-    return Object.values(filters).some(Boolean) ? (
-      <EmptyState
-        icon={SearchX}
-        title={t('noMatch.title')}
-        message={t('noMatch.message')}
-        action={{ label: t('noMatch.action'), onPress: onClearFilters }}
-      />
-    ) : (
-      <EmptyState
-        icon={Scale}
-        title={t('emptyArea.title')}
-        message={t('emptyArea.message')}
-        action={{ label: t('emptyArea.action'), onPress: onChooseArea }}
-      />
+    return (
+      <ScrollView contentContainerStyle={styles.emptyResults}>
+        <EmptyResults
+          filters={filters}
+          onClearFilters={onClearFilters}
+          onChooseArea={onChooseArea}
+        />
+      </ScrollView>
     );
   }
 
@@ -76,5 +66,6 @@ export function LawyerResults({
 }
 
 const styles = StyleSheet.create({
+  emptyResults: { flexGrow: 1 },
   skeleton: { flex: 1, paddingHorizontal: spacing.gutter, overflow: 'hidden' },
 });

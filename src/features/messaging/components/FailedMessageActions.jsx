@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,8 +11,8 @@ import {
   ConfirmSheet,
   IconButton,
   Row,
-  showToast,
   Text,
+  useCopyText,
   useSheet,
 } from '../../../components';
 import { useMessagingStores } from '../hooks/useMessagingStores';
@@ -29,10 +28,7 @@ export function FailedMessageActions({ id, text, errorCode, canSend }) {
   const deleteMutation = useMutation({
     mutationFn: () => outbox.removeEntry(id),
   });
-  const copyMutation = useMutation({
-    mutationFn: () => setStringAsync(text),
-    onSuccess: () => showToast(t('common:copied')),
-  });
+  const copyText = useCopyText();
   const isConsultationClosed = !canSend || errorCode === 'action_not_permitted';
 
   return (
@@ -53,7 +49,7 @@ export function FailedMessageActions({ id, text, errorCode, canSend }) {
         <IconButton
           icon={Copy}
           label={t('common:copy')}
-          onPress={() => copyMutation.mutate()}
+          onPress={() => copyText(text)}
         />
         <IconButton
           icon={Trash}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button, Row, Text } from '../../../components';
 import {
@@ -24,14 +23,9 @@ export function UnreadSummary() {
         label={t('markAllRead')}
         variant="link"
         size="small"
-        style={styles.button}
         loading={markRead.isPending}
         onPress={() => markRead.mutate({})}
       />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { paddingHorizontal: 0 },
-});

@@ -5,7 +5,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 
 /** Returns the display name of the other party to `payment`. */
 export function usePaymentCounterpart({ clientName, lawyerName }) {
-  const { t } = useTranslation('payments');
+  const { t } = useTranslation('consultations');
   const { formatLawyerName } = useFormatters();
   const { role } = useCurrentUser();
   const name =

@@ -28,7 +28,7 @@ async function pressButton(name) {
 it('opens the consultation', async () => {
   const { navigations } = await renderSummary('client');
 
-  await pressButton('Open consultation');
+  await pressButton('View consultation');
 
   expect(navigations).toEqual([
     {

@@ -8,6 +8,7 @@ import {
   ScreenHeader,
   Section,
   showToast,
+  SubmitFooter,
   UnsavedChangesGuard,
   useSheet,
 } from '../../../components';
@@ -17,7 +18,6 @@ import { profileSchema } from '../utils/profileSchemas';
 import { PracticeFields } from './PracticeFields';
 import { ProfilePhotoCard } from './ProfilePhotoCard';
 import { RegistrationFields } from './RegistrationFields';
-import { SaveButton } from './SaveButton';
 
 export function ProfileEditor({ profile }) {
   const { t } = useTranslation('profile');
@@ -45,7 +45,8 @@ export function ProfileEditor({ profile }) {
     <Screen
       header={<ScreenHeader title={t('edit.title')} />}
       footer={
-        <SaveButton
+        <SubmitFooter
+          label={t('common:save')}
           loading={isSaving}
           disabled={!formState.isDirty}
           onPress={handleSubmit(

@@ -3,8 +3,8 @@ import { format } from 'date-fns/format';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitFooter } from '../../../components';
 import { usePlatform } from '../../../hooks/usePlatform';
-import { SubmitFooter } from '../../auth';
 import { useExportMessages } from '../../messaging';
 import { useIssueDrafts } from '../../triage';
 import { fetchServerExport } from '../api/accountApi';

@@ -26,7 +26,7 @@ it('confirms the change', async () => {
 
   await submitPasswords();
 
-  expect(await screen.findByText('Your password is changed')).toBeOnTheScreen();
+  expect(await screen.findByText('Password changed')).toBeOnTheScreen();
 });
 
 it('reports an incorrect current password', async () => {

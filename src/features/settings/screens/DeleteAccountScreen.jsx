@@ -7,11 +7,11 @@ import {
   ListCard,
   Screen,
   ScreenHeader,
+  SubmitFooter,
   Text,
   useSheet,
 } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { SubmitFooter } from '../../auth';
 import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
 import { FactList } from '../components/FactList';
 import { ForgotPasswordButton } from '../components/ForgotPasswordButton';

@@ -19,7 +19,7 @@ it('ends the session and clears the phone after the deletion', async () => {
 
   const { storage, store } = await confirmDeletion();
 
-  await screen.findByText('Your account is deleted');
+  await screen.findByText('Account deleted');
   expect(store.getState().session.token).toBeNull();
   expect(await storage.getItem('draft')).toBeNull();
 });

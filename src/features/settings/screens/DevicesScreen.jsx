@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   ConfirmSheet,
   QueryBoundary,
   Screen,
   ScreenHeader,
+  ShowMoreButton,
   showToast,
   SkeletonList,
   Text,
@@ -51,14 +51,7 @@ export function DevicesScreen() {
           <DeviceList devices={devices} onSignOut={openConfirmation} />
         )}
       </QueryBoundary>
-      {query.hasNextPage && (
-        <Button
-          variant="ghost"
-          label={t('devices.showMore')}
-          loading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={query} />
       <ConfirmSheet
         {...sheet.props}
         title={

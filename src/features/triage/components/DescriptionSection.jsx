@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
@@ -8,19 +7,15 @@ import {
   ButtonRow,
   Card,
   Section,
-  showToast,
   Text,
+  useCopyText,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 export function DescriptionSection({ draft, onEdit }) {
   const { t } = useTranslation('triage');
   const { formatDayAndTime } = useFormatters();
-
-  async function copyText() {
-    await setStringAsync(draft.text);
-    showToast(t('common:copied'));
-  }
+  const copyText = useCopyText();
 
   return (
     <Section label={t('result.description')}>
@@ -42,7 +37,7 @@ export function DescriptionSection({ draft, onEdit }) {
             icon={Copy}
             variant="surface"
             size="small"
-            onPress={copyText}
+            onPress={() => copyText(draft.text)}
           />
         </ButtonRow>
       </Card>

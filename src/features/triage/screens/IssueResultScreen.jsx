@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -22,10 +23,17 @@ export function IssueResultScreen({ route, navigation }) {
   const draftQuery = useIssueDraft(draftId);
   const draft = draftQuery.data;
   const actions = useDraftActions(draft);
+  const scrollRef = useRef(null);
+
+  // The area picker is far below the card that shows its result.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [draft?.area]);
 
   return (
     <Screen
       offlineBanner={false}
+      scrollRef={scrollRef}
       header={
         <ScreenHeader
           title={t('result.title')}

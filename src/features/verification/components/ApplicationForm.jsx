@@ -28,8 +28,18 @@ export function ApplicationForm({ profile, files, isSubmitting, onSubmit }) {
   const [step, setStep] = useState(() =>
     getFirstIncompleteStep(profile, files),
   );
-  const openNextStep = () =>
-    setStep(APPLICATION_STEPS[APPLICATION_STEPS.indexOf(step) + 1]);
+  const [hasEditedFromReview, setHasEditedFromReview] = useState(false);
+
+  function openNextStep() {
+    const nextStep = APPLICATION_STEPS[APPLICATION_STEPS.indexOf(step) + 1];
+    setStep(hasEditedFromReview ? 'review' : nextStep);
+  }
+
+  function editFromReview(editedStep) {
+    setHasEditedFromReview(true);
+    setStep(editedStep);
+  }
+
   const { form, saveValues, isSaving } = useProfileForm({
     profile,
     schema: step === 'practice' ? practiceSchema : registrationSchema,
@@ -89,7 +99,7 @@ export function ApplicationForm({ profile, files, isSubmitting, onSubmit }) {
           <ApplicationSummary
             profile={profile}
             files={files}
-            onEditStep={setStep}
+            onEditStep={editFromReview}
           />
         )}
       </ApplicationStepScreen>

@@ -8,9 +8,9 @@ import {
   ScreenHeader,
   SectionLabel,
   StepIndicator,
+  SubmitFooter,
   Text,
 } from '../../../components';
-import { SaveButton } from '../../profile';
 import { APPLICATION_STEPS } from '../utils/applicationProgress';
 
 /** The frame of one of `APPLICATION_STEPS`. `action` holds the props of the main button. */
@@ -35,7 +35,7 @@ export function ApplicationStepScreen({
           below={<StepIndicator {...progress} />}
         />
       }
-      footer={<SaveButton {...action} />}
+      footer={<SubmitFooter {...action} />}
     >
       <Column gap="sm">
         <SectionLabel>{t('common:step', progress)}</SectionLabel>

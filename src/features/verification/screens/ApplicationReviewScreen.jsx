@@ -6,6 +6,7 @@ import {
   ButtonRow,
   Card,
   Checkbox,
+  FooterNote,
   Notice,
   QueryBoundary,
   Screen,
@@ -38,7 +39,10 @@ export function ApplicationReviewScreen({ route }) {
 
   const footer = isSubmitted && (
     <>
-      {!isOnline && <Notice>{t('common:offline.action')}</Notice>}
+      {!isOnline && <FooterNote>{t('common:offline.action')}</FooterNote>}
+      {isOnline && !isChecked && hasAllFiles(application.files) && (
+        <FooterNote>{t('review.checkFirst')}</FooterNote>
+      )}
       <ButtonRow>
         <Button
           variant="dangerOutline"

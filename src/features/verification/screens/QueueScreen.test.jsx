@@ -28,7 +28,5 @@ it('opens an application', async () => {
 it('shows the empty state', async () => {
   await renderQueue([]);
 
-  expect(
-    await screen.findByText('No application is waiting'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('No applications waiting')).toBeOnTheScreen();
 });
