@@ -1,19 +1,26 @@
-// Adds what depends on the server's address to app.json.
+const { ios: usageDescriptions } = require('./src/i18n/native/en.json');
+
+// Passkeys belong to the server's domain.
+function getAssociatedDomains(apiUrl) {
+  return apiUrl ? [`webcredentials:${new URL(apiUrl).hostname}`] : undefined;
+}
+
+// Adds the default permission texts, and what depends on the server's address, to app.json.
 module.exports = ({ config }) => {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-  if (!apiUrl) {
-    return config;
-  }
-
-  const { protocol, hostname } = new URL(apiUrl);
-  if (process.env.NODE_ENV === 'production' && protocol !== 'https:') {
+  const isRelease = process.env.NODE_ENV === 'production';
+  if (isRelease && apiUrl && new URL(apiUrl).protocol !== 'https:') {
     throw new Error(
       `A release requires HTTPS, but EXPO_PUBLIC_API_URL=${apiUrl}`,
     );
   }
+
   return {
     ...config,
-    // Passkeys belong to the server's domain.
-    ios: { ...config.ios, associatedDomains: [`webcredentials:${hostname}`] },
+    ios: {
+      ...config.ios,
+      associatedDomains: getAssociatedDomains(apiUrl),
+      infoPlist: { ...config.ios.infoPlist, ...usageDescriptions },
+    },
   };
 };
