@@ -1,9 +1,16 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { setHours } from 'date-fns/setHours';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button, Sheet } from '../components';
 import { useTheme } from '../theme';
+
+// Hermes and the system can differ by an hour on a past UTC offset, such as
+// Türkiye's before 2016, which would move a midnight to the previous day.
+function setToNoon(date) {
+  return setHours(date, 12);
+}
 
 function DialogDatePicker({
   visible,
@@ -23,7 +30,7 @@ function DialogDatePicker({
       <DateTimePicker
         mode="date"
         startOnYearSelection
-        value={value}
+        value={setToNoon(value)}
         minimumDate={minimumDate}
         maximumDate={maximumDate}
         onValueChange={handleValueChange}
@@ -38,13 +45,14 @@ function SheetDatePicker({
   onClose,
   onChange,
   title,
+  value,
   ...pickerProps
 }) {
   const { t, i18n } = useTranslation('common');
   const { mode } = useTheme();
 
   function confirmDate() {
-    onChange(pickerProps.value);
+    onChange(value);
     onClose();
   }
 
@@ -61,6 +69,7 @@ function SheetDatePicker({
         display="spinner"
         locale={i18n.language}
         themeVariant={mode}
+        value={setToNoon(value)}
         onValueChange={(_event, date) => onChange(date)}
         style={styles.spinner}
         {...pickerProps}

@@ -6,7 +6,7 @@ import { DatePicker } from './DatePicker';
 jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
 
 const DATES = {
-  value: new Date(1990, 0, 1),
+  value: new Date(1990, 0, 1, 12),
   minimumDate: new Date(1900, 0, 1),
   maximumDate: new Date(2027, 0, 9),
 };
@@ -33,6 +33,15 @@ it('passes the date and its range to the native picker', async () => {
     mode: 'date',
     ...DATES,
   });
+});
+
+it('passes a midnight as noon of the same day', async () => {
+  const { value } = await renderPicker({
+    visible: true,
+    value: new Date(1985, 2, 4),
+  });
+
+  expect(value).toEqual(new Date(1985, 2, 4, 12));
 });
 
 it('reports the chosen date', async () => {
