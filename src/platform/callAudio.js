@@ -1,5 +1,10 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { PermissionsAndroid, Platform, Vibration } from 'react-native';
+import {
+  AppState,
+  PermissionsAndroid,
+  Platform,
+  Vibration,
+} from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
 
@@ -9,7 +14,20 @@ const VIBRATION_PATTERN_MS = [0, 1000, 1000];
 const NOTIFICATION_ICON = { name: 'notification_icon', type: 'drawable' };
 const FORCE_SPEAKER_FLAGS = { speaker: true, earpiece: false, default: null };
 
+let appStateSubscription = null;
+
 const waitUntilStopped = () => new Promise(() => {});
+
+/** Stays pending if the session stops first. */
+function waitUntilAppIsActive() {
+  return new Promise(resolve => {
+    appStateSubscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        resolve();
+      }
+    });
+  });
+}
 
 export const callAudio = {
   /** Android 12 and later route audio to a Bluetooth headset only with this permission. */
@@ -28,6 +46,10 @@ export const callAudio = {
   async startSession({ isVideo, notification }) {
     InCallManager.start({ media: isVideo ? 'video' : 'audio' });
     activateKeepAwakeAsync('call');
+    // Android throws when an app in the background starts a microphone service.
+    if (AppState.currentState === 'background') {
+      await waitUntilAppIsActive();
+    }
     await BackgroundService.start(waitUntilStopped, {
       taskName: 'call',
       taskTitle: notification.title,
@@ -38,6 +60,8 @@ export const callAudio = {
   },
 
   stopSession() {
+    appStateSubscription?.remove();
+    appStateSubscription = null;
     InCallManager.stop();
     deactivateKeepAwake('call');
     BackgroundService.stop();

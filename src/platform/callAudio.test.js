@@ -1,5 +1,10 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { PermissionsAndroid, Platform, Vibration } from 'react-native';
+import {
+  AppState,
+  PermissionsAndroid,
+  Platform,
+  Vibration,
+} from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
 
@@ -41,6 +46,40 @@ it('runs a microphone foreground service during a session', async () => {
       foregroundServiceType: ['microphone'],
     }),
   );
+});
+
+describe('a session that starts in the background', () => {
+  beforeEach(() => {
+    AppState.currentState = 'background';
+  });
+
+  afterEach(() => {
+    AppState.currentState = 'active';
+  });
+
+  it('starts the foreground service only when the app is active', async () => {
+    const sessionStart = callAudio.startSession({
+      isVideo: false,
+      notification,
+    });
+    expect(BackgroundService.start).not.toHaveBeenCalled();
+
+    const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+    handleAppStateChange('active');
+    await sessionStart;
+
+    expect(BackgroundService.start).toHaveBeenCalled();
+  });
+
+  it('stops waiting for the app when the session stops', () => {
+    const subscription = { remove: jest.fn() };
+    AppState.addEventListener.mockReturnValueOnce(subscription);
+    callAudio.startSession({ isVideo: false, notification });
+
+    callAudio.stopSession();
+
+    expect(subscription.remove).toHaveBeenCalled();
+  });
 });
 
 it('stops everything that the session started', async () => {
