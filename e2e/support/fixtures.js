@@ -12,6 +12,7 @@ function createStorageState({ account, hasKey }) {
   };
   const localStorage = [
     { name: 'apiUrl', value: SERVER_URL },
+    { name: 'terazi/v1/hasSignedIn', value: 'true' },
     ...Object.entries(secureStoreEntries).map(([key, value]) => ({
       name: `secureStore/${key}`,
       value,

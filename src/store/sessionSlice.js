@@ -1,6 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
 
 const SESSION_SECURE_STORE_KEY = 'session';
+// The iOS keychain survives an uninstall, but AsyncStorage, and with it the app
+// lock, does not. A session is restored only by the installation that started it.
+const HAS_SIGNED_IN_STORAGE_KEY = 'terazi/v1/hasSignedIn';
 const SIGNED_OUT_STATE = {
   hasExpired: false,
   isSigningOut: false,
@@ -10,8 +14,12 @@ const SIGNED_OUT_STATE = {
 
 export const restoreSession = createAsyncThunk(
   'session/restore',
-  async (_, { extra: { secureStore } }) =>
-    JSON.parse(await secureStore.getItem(SESSION_SECURE_STORE_KEY)),
+  async (_, { extra: { secureStore } }) => {
+    if (!(await AsyncStorage.getItem(HAS_SIGNED_IN_STORAGE_KEY))) {
+      return null;
+    }
+    return JSON.parse(await secureStore.getItem(SESSION_SECURE_STORE_KEY));
+  },
 );
 
 export const startSession = createAsyncThunk(
@@ -22,6 +30,7 @@ export const startSession = createAsyncThunk(
       SESSION_SECURE_STORE_KEY,
       JSON.stringify(session),
     );
+    await AsyncStorage.setItem(HAS_SIGNED_IN_STORAGE_KEY, 'true');
     return session;
   },
 );

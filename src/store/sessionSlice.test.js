@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { createFakeSecureStore } from '../../test/platform/secureStore';
 import { createAppStore } from './index';
 import {
@@ -27,6 +29,15 @@ describe('session', () => {
     const { platform } = await createSignedInDevice();
 
     expect(await getSessionAfterRestart(platform)).toMatchObject(SESSION);
+  });
+
+  it('starts signed out after a reinstall that keeps the keychain', async () => {
+    const { platform } = await createSignedInDevice();
+    await AsyncStorage.clear();
+
+    expect(await getSessionAfterRestart(platform)).toMatchObject({
+      token: null,
+    });
   });
 
   it('starts signed out when the secure store throws', async () => {
