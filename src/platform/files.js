@@ -1,9 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { generateUuid } from '../crypto/random';
 
 const TEMPORARY_DIRECTORY_NAME = 'temporary-files';
+// expo-file-system leaves these unescaped, and java.net.URI rejects them.
+const INVALID_URI_CHARACTERS = /[[\]^|]/g;
 
 function removeIfExists(fileOrDirectory) {
   if (fileOrDirectory.exists) {
@@ -19,7 +22,7 @@ async function createTemporaryFile({ name, bytes }) {
     generateUuid(),
   );
   directory.create({ intermediates: true });
-  const file = new File(directory, name);
+  const file = new File(directory, name.replace(INVALID_URI_CHARACTERS, '-'));
   await file.write(bytes);
   return { uri: file.uri, remove: () => removeIfExists(directory) };
 }
@@ -51,13 +54,15 @@ export const files = {
     return { part: { uri, name, type: 'application/octet-stream' }, remove };
   },
 
-  /** Opens the share sheet, and removes the file when the sheet closes. */
+  /** Opens the share sheet. On Android the file stays until `removeTemporaryFiles`. */
   async shareFile({ name, mimeType, bytes }) {
     const { uri, remove } = await createTemporaryFile({ name, bytes });
-    try {
+    if (Platform.OS === 'android') {
+      // The receiving app can read the file after the sheet has closed.
       await shareAsync(uri, { mimeType });
-    } finally {
-      remove();
+    } else {
+      // With `mimeType`, iOS would keep a second link to the file, named like "a.jpg.jpeg".
+      await shareAsync(uri).finally(remove);
     }
   },
 };

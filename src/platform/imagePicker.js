@@ -2,6 +2,7 @@ import { Camera } from 'expo-camera';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 import { CodedError } from '../api/errors';
+import { files } from './files';
 
 // The server keeps no more than this, so a larger upload would only be slower.
 const MAX_DIMENSION_PIXELS = 2400;
@@ -42,11 +43,12 @@ export const imagePicker = {
     if (didCancel) {
       return null;
     }
+    // The picker's copy would outlast sign-out, which removes only temporary files.
+    const { uri } = await files.createTemporaryFile({
+      name: assets[0].uri.split('/').at(-1),
+      bytes: await files.consumePickedFile(assets[0]),
+    });
     // The server detects the format from the bytes, and does not need the original file name.
-    return {
-      uri: assets[0].uri,
-      name: 'photo',
-      type: 'application/octet-stream',
-    };
+    return { uri, name: 'photo', type: 'application/octet-stream' };
   },
 };
