@@ -12,6 +12,7 @@ from urllib.parse import urlsplit
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
 HOST = "127.0.0.1"
+UVICORN_OPTIONS = "--no-proxy-headers --ws-max-size 65536 --ws-per-message-deflate false"
 STARTUP_TIMEOUT_SECONDS = 120
 STARTUP_POLL_INTERVAL_SECONDS = 0.05
 
@@ -58,6 +59,10 @@ class ChildProcess:
     def pid(self) -> int:
         return self._process.pid
 
+    @property
+    def exit_code(self) -> int | None:
+        return self._process.poll()
+
     def start(self) -> None:
         with self.log_path.open("ab") as log_file:
             self._process = subprocess.Popen(
@@ -86,7 +91,7 @@ def create_server_process(
     *, log_path: Path, environment: Mapping[str, str] | None = None, port: int | None = None
 ) -> ChildProcess:
     port = port or find_free_port()
-    options = f"--host {HOST} --port {port} --no-proxy-headers --ws-max-size 65536"
+    options = f"--host {HOST} --port {port} {UVICORN_OPTIONS}"
     command = [sys.executable, "-m", "uvicorn", "config.asgi:application", *options.split()]
     return ChildProcess(command, log_path=log_path, environment=environment, port=port)
 
