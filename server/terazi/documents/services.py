@@ -9,6 +9,7 @@ from rest_framework.exceptions import APIException, ValidationError
 from terazi.consultations.errors import ActionNotPermittedError
 from terazi.consultations.models import Consultation
 from terazi.consultations.selectors import get_consultation
+from terazi.core.database import release_database_connection
 from terazi.core.errors import IdConflictError
 from terazi.documents.models import ENCRYPTION_OVERHEAD_BYTES, Document
 from terazi.documents.signals import document_created
@@ -34,6 +35,7 @@ def store_document(*, owner_id: UUID, upload: DocumentUpload) -> Document:
     The content is kept after a database error, because the commit may have succeeded.
     """
     get_consultation(consultation_id=upload.consultation_id, user_id=owner_id)
+    release_database_connection()
     storage_ref = default_storage.save(f"documents/{uuid4()}", upload.content)
     try:
         document = _get_or_create_document(owner_id, upload, storage_ref)

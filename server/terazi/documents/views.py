@@ -11,6 +11,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from terazi.accounts.authentication import AuthenticatedRequest
+from terazi.core.database import release_database_connection
 from terazi.core.pagination import CursorPagination
 from terazi.core.serializers import validate_input
 from terazi.documents.models import Document
@@ -57,4 +58,5 @@ class DocumentContentView(APIView):
     )
     def get(self, request: AuthenticatedRequest, document_id: UUID) -> StreamingHttpResponse:
         document = get_document(document_id=document_id, user_id=request.user.id)
+        release_database_connection()
         return create_streaming_response(default_storage.open(document.storage_ref))

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from django.conf import settings
 
+from terazi.core.database import release_database_connection
 from terazi.payments.gateway import AuthorizationOutcome, AuthorizationRequest, get_payment_gateway
 from terazi.payments.models import CURRENCY, Payment, PaymentOperation, PaymentStatus
 
@@ -31,6 +32,7 @@ def call_gateway(payment: Payment) -> OperationResult:
         PaymentOperation.VOID: _void_payment,
         PaymentOperation.REFUND: _refund_payment,
     }
+    release_database_connection()
     return operations[PaymentOperation(payment.pending_operation)](payment)
 
 

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from django.db import connection
 
 from dev.fake_gateway import FakePaymentGateway, complete_action
 from dev.gateway_ledger import (
@@ -199,3 +200,19 @@ def test_action_approved_after_the_hold_reserves_nothing(pay_in_mode, client, ti
     submit_action_page(client, action_url, "approve")
 
     assert list_ledger_statuses() == ["voided"]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_gateway_call_holds_no_database_connection(hold, act_as_client, monkeypatch):
+    authorize = FakePaymentGateway.authorize
+    held_connections = []
+
+    def record_held_connection(*args, **kwargs):
+        held_connections.append(connection.connection)
+        return authorize(*args, **kwargs)
+
+    monkeypatch.setattr(FakePaymentGateway, "authorize", record_held_connection)
+
+    act_as_client(hold).post("pay")
+
+    assert held_connections == [None]

@@ -1,6 +1,7 @@
 import pytest
 from asgiref.sync import async_to_sync
 from django.core.files.base import ContentFile
+from django.db import connection
 
 from terazi.accounts.models import Role
 from terazi.accounts.tests.factories import UserFactory
@@ -18,6 +19,16 @@ def test_other_participant_downloads_the_ciphertext(consultation, create_api_cli
 
     response = create_api_client(consultation.lawyer.user).get(f"/documents/{document.id}")
 
+    assert read_chunks(response) == [CIPHERTEXT]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_download_in_progress_holds_no_database_connection(consultation, create_api_client):
+    document = DocumentFactory(consultation=consultation)
+
+    response = create_api_client(consultation.client).get(f"/documents/{document.id}")
+
+    assert connection.connection is None
     assert read_chunks(response) == [CIPHERTEXT]
 
 
