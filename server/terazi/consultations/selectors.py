@@ -1,7 +1,7 @@
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet
 from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
@@ -43,7 +43,13 @@ def list_consultations(*, user: User, group: ListGroup | None = None) -> Consult
 
 
 def list_statement_entries(*, user: User) -> QuerySet[Payment]:
-    return list_payments(user=user).select_related("consultation__client", "consultation__lawyer")
+    """Return the payments of `user`, annotated with what StatementEntrySerializer adds."""
+    return list_payments(user=user).annotate(
+        type=F("consultation__type"),
+        start=F("consultation__start"),
+        client_name=F("consultation__client__full_name"),
+        lawyer_name=F("consultation__lawyer__display_name"),
+    )
 
 
 def _get_group_condition(group: ListGroup) -> Q:

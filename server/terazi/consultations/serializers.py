@@ -134,10 +134,10 @@ class StatementEntrySerializer(PaymentSerializer):
 
     consultation_id = serializers.UUIDField()
     transacted_at = serializers.DateTimeField()
-    type = serializers.ChoiceField(ConsultationType.choices, source="consultation.type")
-    start = serializers.DateTimeField(source="consultation.start")
-    client_name = serializers.CharField(source="consultation.client.full_name", allow_null=True)
-    lawyer_name = serializers.CharField(source="consultation.lawyer.display_name", allow_null=True)
+    type = serializers.ChoiceField(ConsultationType.choices)
+    start = serializers.DateTimeField()
+    client_name = serializers.CharField(allow_null=True)
+    lawyer_name = serializers.CharField(allow_null=True)
     is_refundable = serializers.BooleanField(help_text="Whether the lawyer can refund it now.")
 
 

@@ -1,12 +1,18 @@
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import Q, QuerySet, TextField
+from django.db.models import F, Q, QuerySet, TextField
 from django.db.models.functions import Cast
 from django.shortcuts import get_object_or_404
 
 from terazi.consultations.availability import get_online_condition
-from terazi.lawyers.models import LawyerProfile, get_photo_url
+from terazi.lawyers.models import IS_VERIFIED, MAY_BE_ONLINE, LawyerProfile, get_photo_url
+
+
+class PresenceChange(NamedTuple):
+    lawyer_id: UUID
+    areas: list[str]
+    is_online: bool
 
 
 def filter_lawyers(
@@ -66,3 +72,13 @@ def get_lawyer(*, lawyer_id: UUID) -> LawyerProfile:
     """Return a verified lawyer, annotated with `is_online`."""
     lawyers = LawyerProfile.objects.verified().annotate(is_online=get_online_condition())
     return get_object_or_404(lawyers, pk=lawyer_id)
+
+
+def list_presence_changes() -> list[PresenceChange]:
+    """Return the lawyers whose online status differs from their latest `presence` event."""
+    lawyers = (
+        LawyerProfile.objects.filter(MAY_BE_ONLINE)
+        .annotate(is_online=IS_VERIFIED & get_online_condition())
+        .exclude(published_online=F("is_online"))
+    )
+    return [PresenceChange(*row) for row in lawyers.values_list("pk", "areas", "is_online")]

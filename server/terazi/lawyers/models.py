@@ -11,6 +11,7 @@ from django.utils import timezone
 from terazi.lawyers.choices import Area, LateCancellationPolicy, PhotoSize, VerificationStatus
 
 IS_VERIFIED = Q(verification=VerificationStatus.VERIFIED)
+MAY_BE_ONLINE = Q(online=True) | Q(published_online=True)
 
 
 def get_photo_url(
@@ -89,7 +90,7 @@ class LawyerProfile(models.Model):
             models.Index(
                 name="lawyer_presence_candidates",
                 fields=("user",),
-                condition=Q(online=True) | Q(published_online=True),
+                condition=MAY_BE_ONLINE,
             ),
         )
 

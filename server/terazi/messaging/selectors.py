@@ -24,6 +24,11 @@ def list_messages(*, consultation_id: UUID, user_id: UUID, before: int) -> list[
     return list(reversed(include_related_rows(messages)[:MESSAGE_PAGE_SIZE]))
 
 
+def get_last_sequence(*, consultation_id: UUID) -> int:
+    messages = Message.objects.filter(consultation_id=consultation_id).order_by("-sequence")
+    return messages.values_list("sequence", flat=True).first() or 0
+
+
 def list_unread_threads(*, user_id: UUID) -> list[Mapping[str, Any]]:
     return list(
         Message.objects.filter(recipient_id=user_id, is_read=False)

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Max
 
 from terazi.consultations.attendance import record_message_sent
 from terazi.consultations.errors import ActionNotPermittedError
@@ -11,6 +10,7 @@ from terazi.core.errors import IdConflictError
 from terazi.core.events import publish_event
 from terazi.encryption.selectors import require_current_keys
 from terazi.messaging.models import Message
+from terazi.messaging.selectors import get_last_sequence
 from terazi.messaging.serializers import serialize_message
 
 
@@ -29,7 +29,8 @@ def send_message(
     consultation = get_consultation(
         consultation_id=consultation_id, user_id=sender_id, for_update=True
     )
-    if message := Message.objects.filter(id=message_id).first():
+    if Message.objects.filter(id=message_id).exists():
+        message = Message.objects.get(id=message_id)
         if (message.consultation_id, message.sender_id) != (consultation_id, sender_id):
             raise IdConflictError(f"id={message_id} belongs to another message.")
         return message
@@ -52,7 +53,7 @@ def append_message(*, consultation: Consultation, sender_id: UUID, message: Mess
     message.consultation = consultation
     message.sender_id = sender_id
     message.recipient_id = consultation.get_peer_id(sender_id)
-    message.sequence = consultation.messages.aggregate(last=Max("sequence", default=0))["last"] + 1
+    message.sequence = get_last_sequence(consultation_id=consultation.id) + 1
     message.save(force_insert=True)
     record_message_sent(consultation=consultation, sender_id=sender_id)
     publish_event(
