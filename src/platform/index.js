@@ -3,6 +3,7 @@ import { calendar } from './calendar';
 import { callAudio } from './callAudio';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
+import { downloadAdapter } from './downloadAdapter';
 import { files } from './files';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
@@ -22,6 +23,7 @@ export const nativePlatform = {
   callAudio,
   DatePicker,
   documentPicker,
+  downloadAdapter,
   files,
   haptics,
   imagePicker,

@@ -23,6 +23,8 @@ export function createFakePlatform() {
     callAudio: createFakeCallAudio(),
     DatePicker: createFakeDatePicker(),
     documentPicker: createFakeDocumentPicker(),
+    // Without an adapter, mockApi answers the request.
+    downloadAdapter: undefined,
     files: createFakeFiles(),
     haptics: createFakeHaptics(),
     imagePicker: createFakeImagePicker(),

@@ -36,8 +36,12 @@ export async function putDocument(
 }
 
 /** @returns {Promise<Uint8Array>} The ciphertext. */
-export async function fetchDocumentContent(documentId, { signal, onProgress }) {
+export async function fetchDocumentContent(
+  documentId,
+  { adapter, signal, onProgress },
+) {
   const response = await apiClient.get(`/documents/${documentId}`, {
+    adapter,
     signal,
     timeout: TRANSFER_TIMEOUT_MS,
     responseType: 'arraybuffer',

@@ -3,11 +3,13 @@ import { useState } from 'react';
 
 import { decryptDocumentContent } from '../../../crypto/documentCipher';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { useKeyring } from '../../encryption';
 import { fetchDocumentContent } from '../api/documentsApi';
 
 /** Downloads and decrypts `document`. The plaintext stays in memory only while the caller is mounted. */
 export function useDocumentContent(document) {
+  const { downloadAdapter } = usePlatform();
   const keyring = useKeyring();
   const userId = useCurrentUser().id;
   const [progress, setProgress] = useState(0);
@@ -21,6 +23,7 @@ export function useDocumentContent(document) {
         consultationId: document.consultationId,
         document,
         content: await fetchDocumentContent(document.id, {
+          adapter: downloadAdapter,
           signal,
           onProgress: setProgress,
         }),

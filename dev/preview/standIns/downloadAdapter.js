@@ -1,0 +1,2 @@
+// A browser's XMLHttpRequest transfers binary data directly.
+export const downloadAdapter = 'xhr';
