@@ -40,18 +40,24 @@ export async function decryptAesGcm({
   return openSealedData(sealedData, { key, associatedData });
 }
 
-/** Like `encryptAesGcm`, but resolves with base64(nonce ‖ ciphertext), encoded natively. */
-export async function encryptAesGcmToBase64({
+/**
+ * Like `encryptAesGcm`, but resolves with nonce ‖ ciphertext, joined and encoded natively.
+ *
+ * @param {object} options
+ * @param {'bytes' | 'base64'} options.encoding
+ */
+export async function encryptAesGcmCombined({
   key,
   plaintext,
   associatedData,
+  encoding,
 }) {
   const sealedData = await sealData({ key, plaintext, associatedData });
-  return sealedData.combined('base64');
+  return sealedData.combined(encoding);
 }
 
-/** Reverses `encryptAesGcmToBase64`. */
-export async function decryptAesGcmFromBase64({ key, base64, associatedData }) {
-  const sealedData = AESSealedData.fromCombined(base64);
+/** Reverses `encryptAesGcmCombined`, for either encoding. */
+export async function decryptAesGcmCombined({ key, combined, associatedData }) {
+  const sealedData = AESSealedData.fromCombined(combined);
   return openSealedData(sealedData, { key, associatedData });
 }

@@ -1,20 +1,12 @@
 import { base64 } from '@scure/base';
 
 import { runDecryption } from './decryptionError';
-import {
-  decryptWithNoncePrefix,
-  encryptWithNoncePrefix,
-  NONCE_SIZE_BYTES,
-  TAG_SIZE_BYTES,
-} from './envelope';
+import { decryptWithNoncePrefix, encryptWithNoncePrefix } from './envelope';
 import { formatKeyContext, KEY_SIZE_BYTES } from './keyDerivation';
 import { generateRandomBytes } from './random';
 import { decodeUtf8, encodeUtf8 } from './utf8';
 
 const PURPOSE = 'document';
-
-/** How much longer the encrypted content or file name is than its plaintext. */
-export const DOCUMENT_OVERHEAD_BYTES = NONCE_SIZE_BYTES + TAG_SIZE_BYTES;
 
 /**
  * Encrypts `fileName` and the bytes of `content` under a random file key, and

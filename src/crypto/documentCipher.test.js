@@ -3,7 +3,6 @@ import { base64 } from '@scure/base';
 import {
   decryptDocumentContent,
   decryptFileName,
-  DOCUMENT_OVERHEAD_BYTES,
   encryptDocument,
 } from './documentCipher';
 import {
@@ -65,10 +64,10 @@ describe.each(['sender', 'recipient'])('as the %s', participant => {
   });
 });
 
-it('adds DOCUMENT_OVERHEAD_BYTES to the content', async () => {
+it('adds a 12-byte nonce and a 16-byte tag to the content', async () => {
   const encrypted = await encryptContent(new Uint8Array(100));
 
-  expect(encrypted.content).toHaveLength(100 + DOCUMENT_OVERHEAD_BYTES);
+  expect(encrypted.content).toHaveLength(12 + 100 + 16);
 });
 
 it.each([

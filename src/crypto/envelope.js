@@ -1,24 +1,21 @@
 // The two encodings of AES-GCM output. `associatedData` is a string here.
-import { concatBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
 
-import { decryptAesGcm, encryptAesGcm } from './aesGcm';
+import {
+  decryptAesGcm,
+  decryptAesGcmCombined,
+  encryptAesGcm,
+  encryptAesGcmCombined,
+} from './aesGcm';
 import { encodeUtf8 } from './utf8';
 
-export const NONCE_SIZE_BYTES = 12;
-export const TAG_SIZE_BYTES = 16;
-
-function encryptBytes({ key, plaintext, associatedData }) {
-  return encryptAesGcm({
+/** Resolves with the JSON fields `{ nonce, ciphertext }`, both in base64. */
+export async function encryptToFields({ key, plaintext, associatedData }) {
+  const { nonce, ciphertext } = await encryptAesGcm({
     key,
     plaintext,
     associatedData: encodeUtf8(associatedData),
   });
-}
-
-/** Resolves with the JSON fields `{ nonce, ciphertext }`, both in base64. */
-export async function encryptToFields(options) {
-  const { nonce, ciphertext } = await encryptBytes(options);
   return { nonce: base64.encode(nonce), ciphertext: base64.encode(ciphertext) };
 }
 
@@ -32,16 +29,19 @@ export function decryptFromFields({ key, fields, associatedData }) {
 }
 
 /** Resolves with the bytes nonce ‖ ciphertext. */
-export async function encryptWithNoncePrefix(options) {
-  const { nonce, ciphertext } = await encryptBytes(options);
-  return concatBytes(nonce, ciphertext);
+export function encryptWithNoncePrefix({ key, plaintext, associatedData }) {
+  return encryptAesGcmCombined({
+    key,
+    plaintext,
+    associatedData: encodeUtf8(associatedData),
+    encoding: 'bytes',
+  });
 }
 
 export function decryptWithNoncePrefix({ key, bytes, associatedData }) {
-  return decryptAesGcm({
+  return decryptAesGcmCombined({
     key,
-    nonce: bytes.slice(0, NONCE_SIZE_BYTES),
-    ciphertext: bytes.slice(NONCE_SIZE_BYTES),
+    combined: bytes,
     associatedData: encodeUtf8(associatedData),
   });
 }

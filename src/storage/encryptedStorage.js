@@ -1,15 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { base64 } from '@scure/base';
 
-import {
-  decryptAesGcmFromBase64,
-  encryptAesGcmToBase64,
-} from '../crypto/aesGcm';
+import { decryptAesGcmCombined, encryptAesGcmCombined } from '../crypto/aesGcm';
 import { generateRandomBytes } from '../crypto/random';
+import { decodeUtf8, encodeUtf8 } from '../crypto/utf8';
+import { createTaskQueue } from '../utils/createTaskQueue';
 
 const STORAGE_KEY_SIZE_BYTES = 32;
-const textEncoder = new TextEncoder();
-const textDecoder = new TextDecoder();
 
 /**
  * Creates the storage of one account's JSON values. Each value is encrypted
@@ -19,15 +16,9 @@ const textDecoder = new TextDecoder();
 export function createEncryptedStorage({ secureStore, userId }) {
   const keyPrefix = `terazi/v1/${userId}/`;
   const secureStoreKey = `storageKey.${userId}`;
+  const enqueueTask = createTaskQueue();
   let encryptionKey = null;
   let isCleared = false;
-  let lastOperation = Promise.resolve();
-
-  function enqueueOperation(operation) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
 
   async function listStorageKeys(prefix) {
     const storageKeys = await AsyncStorage.getAllKeys();
@@ -54,7 +45,7 @@ export function createEncryptedStorage({ secureStore, userId }) {
     encryptionKey ??= await loadOrCreateEncryptionKey();
     return {
       key: encryptionKey,
-      associatedData: textEncoder.encode(keyPrefix + key),
+      associatedData: encodeUtf8(keyPrefix + key),
     };
   }
 
@@ -67,45 +58,46 @@ export function createEncryptedStorage({ secureStore, userId }) {
     if (storedValue === null) {
       return null;
     }
-    const plaintext = await decryptAesGcmFromBase64({
+    const plaintext = await decryptAesGcmCombined({
       ...cipherOptions,
-      base64: storedValue,
+      combined: storedValue,
     });
-    return JSON.parse(textDecoder.decode(plaintext));
+    return JSON.parse(decodeUtf8(plaintext));
   }
 
   async function writeJson(key, json) {
     if (isCleared) {
       return;
     }
-    const storedValue = await encryptAesGcmToBase64({
+    const storedValue = await encryptAesGcmCombined({
       ...(await getCipherOptions(key)),
-      plaintext: textEncoder.encode(json),
+      plaintext: encodeUtf8(json),
+      encoding: 'base64',
     });
     await AsyncStorage.setItem(keyPrefix + key, storedValue);
   }
 
   return {
     /** Resolves with the value, or null when there is none. */
-    getItem: key => enqueueOperation(() => readValue(key)),
+    getItem: key => enqueueTask(() => readValue(key)),
 
     setItem(key, value) {
       const json = JSON.stringify(value);
-      return enqueueOperation(() => writeJson(key, json));
+      return enqueueTask(() => writeJson(key, json));
     },
 
     removeItem: key =>
-      enqueueOperation(() => AsyncStorage.removeItem(keyPrefix + key)),
+      enqueueTask(() => AsyncStorage.removeItem(keyPrefix + key)),
 
     listKeys: (prefix = '') =>
-      enqueueOperation(async () => {
+      enqueueTask(async () => {
         const storageKeys = await listStorageKeys(prefix);
         return storageKeys.map(key => key.slice(keyPrefix.length));
       }),
 
     /** For sign-out: removes every value and the key, and ignores later writes. */
     clear: () =>
-      enqueueOperation(async () => {
+      enqueueTask(async () => {
         isCleared = true;
         await secureStore.removeItem(secureStoreKey);
         await removeAllValues();

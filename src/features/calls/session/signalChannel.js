@@ -1,4 +1,5 @@
 import { decryptSignal, encryptSignal } from '../../../crypto/signalCipher';
+import { createTaskQueue } from '../../../utils/createTaskQueue';
 
 /**
  * Shares the state of one join with the peer's latest join, end-to-end encrypted.
@@ -23,12 +24,12 @@ export function createSignalChannel({
   onPeerState,
   onDecryptionError,
 }) {
+  const enqueueTask = createTaskQueue();
   let localState = {};
   let peer = { joinId: null, joinNumber: 0, revision: 0 };
   let revision = 0;
   let sentRevision = 0;
   let needsReply = false;
-  let sendQueue = Promise.resolve();
   let isClosed = false;
 
   async function sendLatestState() {
@@ -56,7 +57,7 @@ export function createSignalChannel({
   function publishState(changes = {}) {
     localState = { ...localState, ...changes };
     revision += 1;
-    sendQueue = sendQueue.then(sendLatestState);
+    enqueueTask(sendLatestState);
   }
 
   function applySignal(envelope, signal) {

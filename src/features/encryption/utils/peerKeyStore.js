@@ -1,4 +1,5 @@
 import { CodedError } from '../../../api/errors';
+import { createStore } from '../../../utils/createStore';
 
 const STORAGE_KEY_PREFIX = 'peerKeys/';
 
@@ -28,18 +29,18 @@ export function getPeerKeyStatus(peer, acceptedPublicKeys) {
 
 /** Pins each peer's public key on first use, and records the later keys that the user accepts. */
 export function createPeerKeyStore({ storage, role }) {
-  const acceptedPublicKeysByPeerId = new Map();
+  const store = createStore({});
   const loadsByPeerId = new Map();
-  const listeners = new Set();
+
+  const getAcceptedPublicKeys = peer => store.getState()[peer?.id];
 
   function publishPublicKeys(peerId, publicKeys) {
-    acceptedPublicKeysByPeerId.set(peerId, publicKeys);
-    listeners.forEach(listener => listener());
+    store.setState({ [peerId]: publicKeys });
   }
 
   async function acceptKey(peer) {
     const publicKeys = [
-      ...(acceptedPublicKeysByPeerId.get(peer.id) ?? []),
+      ...(getAcceptedPublicKeys(peer) ?? []),
       peer.key.publicKey,
     ];
     await storage.setItem(STORAGE_KEY_PREFIX + peer.id, publicKeys);
@@ -69,9 +70,6 @@ export function createPeerKeyStore({ storage, role }) {
     await loadsByPeerId.get(peer.id);
   }
 
-  const getAcceptedPublicKeys = peer =>
-    acceptedPublicKeysByPeerId.get(peer?.id);
-
   return {
     acceptKey,
     getAcceptedPublicKeys,
@@ -92,11 +90,6 @@ export function createPeerKeyStore({ storage, role }) {
     },
 
     /** Calls `listener` when a peer's accepted keys are loaded or change. */
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    subscribe: store.subscribe,
   };
 }

@@ -1,7 +1,7 @@
 import { getServerNow } from '../../../api/serverClock';
 import { generateUuid } from '../../../crypto/random';
 import { createStore } from '../../../utils/createStore';
-import { createTaskQueue } from '../utils/createTaskQueue';
+import { createTaskQueue } from '../../../utils/createTaskQueue';
 
 const OUTBOX_KEY = 'outbox';
 const KEY_ERROR_CODES = [
@@ -76,7 +76,7 @@ export function createOutbox(storage) {
         id: generateUuid(),
         consultation: selectKeyFields(consultation),
         text,
-        queuedAt: Number(getServerNow()),
+        queuedAt: getServerNow(),
         errorCode: null,
       };
       return updateEntries(entries => [...entries, entry]);

@@ -1,6 +1,6 @@
 import { createStore } from '../../../utils/createStore';
+import { createTaskQueue } from '../../../utils/createTaskQueue';
 import { fetchMessages } from '../api/messagingApi';
-import { createTaskQueue } from '../utils/createTaskQueue';
 import {
   decryptThreadMessage,
   isDecrypted,
