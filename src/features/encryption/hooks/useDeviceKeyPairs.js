@@ -16,6 +16,8 @@ export function useDeviceKeyPairs() {
       : skipToken,
     networkMode: 'always',
     staleTime: 'static',
+    // The garbage collection timer would keep the private keys in memory after sign-out.
+    gcTime: 0,
     meta: { persist: false },
   });
 
