@@ -6,7 +6,7 @@ import { Row } from './Row';
 const MIN_BUTTON_WIDTH = 116;
 
 /** Buttons of equal width side by side. They stack when the font scale leaves no room. */
-export function ButtonRow({ children, style }) {
+export function ButtonRow({ children }) {
   const { fontScale } = useWindowDimensions();
   const cellStyle = {
     flexGrow: 1,
@@ -15,7 +15,7 @@ export function ButtonRow({ children, style }) {
   };
 
   return (
-    <Row wrap style={style}>
+    <Row wrap>
       {Children.toArray(children).map(button => (
         <View key={button.key} style={cellStyle}>
           {button}

@@ -37,7 +37,6 @@ function useCalendarLocale() {
 export function Calendar({
   minDate,
   maxDate,
-  initialDate = minDate,
   availableDates,
   highlightedDates = availableDates,
   selectedDates,
@@ -58,7 +57,7 @@ export function Calendar({
     >
       <Card style={styles.card}>
         <MonthGrid
-          current={initialDate}
+          current={minDate}
           firstDay={MONDAY}
           hideExtraDays
           customHeader={CalendarHeader}

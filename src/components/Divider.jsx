@@ -3,16 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme';
 
 /** A one-point line between rows or, when `vertical`, between columns. */
-export function Divider({ vertical = false, style }) {
+export function Divider({ vertical = false }) {
   const styles = useStyles(createStyles);
 
   return (
     <View
-      style={[
-        styles.line,
-        vertical ? styles.vertical : styles.horizontal,
-        style,
-      ]}
+      style={[styles.line, vertical ? styles.vertical : styles.horizontal]}
     />
   );
 }

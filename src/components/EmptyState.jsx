@@ -15,13 +15,12 @@ export function EmptyState({
   message,
   action,
   compact = false,
-  style,
   children,
 }) {
   const { isStacked } = useLayoutSize();
 
   return (
-    <FadeIn style={[styles.container, style]}>
+    <FadeIn style={styles.container}>
       <Rings icon={icon} size={compact || isStacked ? 120 : 200} />
       <Column gap="sm" style={styles.text}>
         <Text

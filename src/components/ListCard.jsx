@@ -6,9 +6,9 @@ import { Card } from './Card';
 import { Divider } from './Divider';
 
 /** A card of `ListRow` or `SwitchRow` children, with a divider between each pair. */
-export function ListCard({ children, style, ...cardProps }) {
+export function ListCard({ children }) {
   return (
-    <Card style={[styles.card, style]} {...cardProps}>
+    <Card style={styles.card}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

@@ -11,12 +11,12 @@ const RINGS = [
 ];
 
 /** The app's illustration: three gold rings around an `icon`, or around `children` such as an avatar. */
-export function Rings({ icon, size = 200, style, children }) {
+export function Rings({ icon, size = 200, children }) {
   const { colors } = useTheme();
   const center = size / 2;
 
   return (
-    <View style={[styles.container, { width: size, height: size }, style]}>
+    <View style={[styles.container, { width: size, height: size }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size}>
           {RINGS.map(({ scale, strokeOpacity }) => (

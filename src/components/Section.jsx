@@ -5,9 +5,9 @@ import { Column } from './Column';
 import { SectionLabel } from './SectionLabel';
 
 /** A labelled group of a screen's content. */
-export function Section({ label, children, style }) {
+export function Section({ label, children }) {
   return (
-    <Column style={[styles.section, style]}>
+    <Column style={styles.section}>
       <SectionLabel>{label}</SectionLabel>
       {children}
     </Column>

@@ -6,12 +6,12 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 /** A gold dash and a label, upper-cased by the rules of the current language (i → İ). */
-export function SectionLabel({ children, style }) {
+export function SectionLabel({ children }) {
   const { i18n } = useTranslation();
   const styles = useStyles(createStyles);
 
   return (
-    <Row gap="sm" style={style}>
+    <Row gap="sm">
       <View style={styles.dash} />
       <Text
         role="heading"

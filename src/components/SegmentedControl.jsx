@@ -9,13 +9,13 @@ import { Touchable } from './Touchable';
 import { useLayoutSize } from './useLayoutSize';
 
 /** Tabs within a screen. Each of `options` is `{ value, label, icon?, badgeCount?, disabled? }`. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+export function SegmentedControl({ label, options, value, onChange }) {
   const { t } = useTranslation('common');
   const styles = useStyles(createStyles);
   const { isNarrow, isStacked } = useLayoutSize();
 
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View role="tablist" aria-label={label} style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onPrimary' : 'text';

@@ -10,21 +10,12 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A field that shows the text `value`, and opens a sheet or a picker through `onPress`. */
-export function SelectField({
-  label,
-  value,
-  placeholder,
-  icon,
-  error,
-  hint,
-  style,
-  ...touchableProps
-}) {
+export function SelectField({ label, value, icon, error, ...touchableProps }) {
   const { t } = useTranslation('common');
   const fieldStyles = useStyles(createFieldStyles);
 
   return (
-    <Field label={label} error={error} hint={hint} style={style}>
+    <Field label={label} error={error}>
       <Touchable
         aria-label={value ? `${label}, ${value}` : label}
         style={[
@@ -40,7 +31,7 @@ export function SelectField({
           color={value ? 'text' : 'textMuted'}
           style={styles.value}
         >
-          {value || placeholder || t('choose')}
+          {value || t('choose')}
         </Text>
         <Icon icon={ChevronDown} size={18} color="textMuted" />
       </Touchable>

@@ -20,6 +20,7 @@ export { Field } from './Field';
 export { createFieldStyles } from './fieldStyles';
 export { FooterNote } from './FooterNote';
 export { FormTextField } from './FormTextField';
+export { FullScreenOverlay } from './FullScreenOverlay';
 export { Headline } from './Headline';
 export { HeroBackground } from './HeroBackground';
 export { HeroCard } from './HeroCard';

@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, Row, Text } from '../../../components';
-import { spacing } from '../../../theme';
 
 /** A question and a link at the end of a form, such as "New to Terazi? Create account". */
 export function AlternativeAction({ question, label, onPress }) {
   return (
-    <Row wrap gap="none" justify="center" style={styles.row}>
+    <Row wrap gap="sm" justify="center" style={styles.row}>
       <Text variant="label" weight="regular" color="textMuted">
         {question}
       </Text>
@@ -16,5 +15,5 @@ export function AlternativeAction({ question, label, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: 'auto', columnGap: spacing.sm },
+  row: { marginTop: 'auto' },
 });

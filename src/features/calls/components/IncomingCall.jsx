@@ -1,11 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { ErrorNotice, Row, Screen } from '../../../components';
+import {
+  Button,
+  ErrorNotice,
+  FullScreenOverlay,
+  Row,
+  Screen,
+} from '../../../components';
 import { CONSULTATION_TYPE_ICONS } from '../../../config/icons';
+import { useAppLockState } from '../../../hooks/useAppLockState';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { spacing } from '../../../theme';
 import {
@@ -14,14 +22,17 @@ import {
 } from '../../consultations';
 import { useHasPassed } from '../hooks/useHasPassed';
 import { CallControl } from './CallControl';
-import { FullScreenOverlay } from './FullScreenOverlay';
 import { InstantRequestSummary } from './InstantRequestSummary';
 
-/** Rings over the current screen until the lawyer answers or the deadline passes. */
+/**
+ * Rings over the current screen until the lawyer answers or the deadline passes. Over the lock screen
+ * it names nobody, and cannot be answered.
+ */
 export function IncomingCall({ consultation }) {
   const { t } = useTranslation('calls');
   const navigation = useNavigation();
   const { callAudio } = usePlatform();
+  const { isLocked, requestUnlock } = useAppLockState();
   const hasExpired = useHasPassed(consultation.confirmationDeadline);
   const declineMutation = useDeclineConsultation({
     meta: { showsOwnError: true },
@@ -47,36 +58,50 @@ export function IncomingCall({ consultation }) {
   if (hasExpired || confirmMutation.isSuccess || declineMutation.isSuccess) {
     return null;
   }
+
+  const answerControls = (
+    <Row align="flex-start" style={styles.actions}>
+      <CallControl
+        large
+        icon={PhoneOff}
+        label={t('request.decline')}
+        variant="hangUp"
+        loading={declineMutation.isPending}
+        disabled={isAnswered}
+        onPress={() => declineMutation.mutate(consultation)}
+      />
+      <CallControl
+        large
+        icon={CONSULTATION_TYPE_ICONS[consultation.type]}
+        label={t('request.accept')}
+        variant="accept"
+        loading={confirmMutation.isPending}
+        disabled={isAnswered}
+        onPress={() => confirmMutation.mutate(consultation)}
+      />
+    </Row>
+  );
+
   return (
     <FullScreenOverlay label={t(`request.label.${consultation.type}`)}>
       <Screen
         hero
         footer={
-          <Row align="flex-start" style={styles.actions}>
-            <CallControl
-              large
-              icon={PhoneOff}
-              label={t('request.decline')}
-              variant="hangUp"
-              loading={declineMutation.isPending}
-              disabled={isAnswered}
-              onPress={() => declineMutation.mutate(consultation)}
+          isLocked ? (
+            <Button
+              icon={ScanFace}
+              label={t('request.unlockToAnswer')}
+              onPress={requestUnlock}
             />
-            <CallControl
-              large
-              icon={CONSULTATION_TYPE_ICONS[consultation.type]}
-              label={t('request.accept')}
-              variant="accept"
-              loading={confirmMutation.isPending}
-              disabled={isAnswered}
-              onPress={() => confirmMutation.mutate(consultation)}
-            />
-          </Row>
+          ) : (
+            answerControls
+          )
         }
       >
         <InstantRequestSummary
           consultation={consultation}
           countdownCaption={t('request.secondsToAnswer')}
+          hidesDetails={isLocked}
         />
         <ErrorNotice error={confirmMutation.error ?? declineMutation.error} />
       </Screen>

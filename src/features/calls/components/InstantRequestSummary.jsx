@@ -12,6 +12,7 @@ import { CountdownRing } from './CountdownRing';
 export function InstantRequestSummary({
   consultation,
   countdownCaption,
+  hidesDetails = false,
   children,
 }) {
   const { t } = useTranslation('calls');
@@ -23,23 +24,25 @@ export function InstantRequestSummary({
     <Column gap="xxl" align="center" justify="center" style={styles.summary}>
       <SectionLabel>{t(`request.label.${type}`)}</SectionLabel>
       <CountdownRing consultation={consultation} caption={countdownCaption} />
-      <Column style={styles.details}>
-        <Text variant="headline" align="center">
-          {name}
-        </Text>
-        <Row gap="sm" justify="center" wrap>
-          <Badge
-            tone="accent"
-            icon={AREA_ICONS[area]}
-            label={t(`domain:areas.${area}.shortName`)}
-          />
-          <Badge
-            tone="success"
-            icon={Check}
-            label={t('request.reserved', { amount: formatAmount(feeKurus) })}
-          />
-        </Row>
-      </Column>
+      {!hidesDetails && (
+        <Column style={styles.details}>
+          <Text variant="headline" align="center">
+            {name}
+          </Text>
+          <Row gap="sm" justify="center" wrap>
+            <Badge
+              tone="accent"
+              icon={AREA_ICONS[area]}
+              label={t(`domain:areas.${area}.shortName`)}
+            />
+            <Badge
+              tone="success"
+              icon={Check}
+              label={t('request.reserved', { amount: formatAmount(feeKurus) })}
+            />
+          </Row>
+        </Column>
+      )}
       {children}
     </Column>
   );

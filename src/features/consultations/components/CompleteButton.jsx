@@ -8,11 +8,7 @@ import { useCompleteConsultation } from '../hooks/consultationMutations';
 import { isActionPermitted } from '../utils/consultationState';
 
 /** Ends the consultation after stating the charge. The button is rendered only while that is permitted. */
-export function CompleteButton({
-  consultation,
-  onCompleted,
-  variant = 'secondary',
-}) {
+export function CompleteButton({ consultation }) {
   const { t } = useTranslation('consultations');
   const { formatAmount } = useFormatters();
   const { role } = useCurrentUser();
@@ -20,10 +16,7 @@ export function CompleteButton({
   const sheet = useSheet();
   const mutation = useCompleteConsultation({
     meta: { showsOwnError: true },
-    onSuccess: endedConsultation => {
-      sheet.close();
-      onCompleted?.(endedConsultation);
-    },
+    onSuccess: sheet.close,
   });
 
   return (
@@ -31,7 +24,7 @@ export function CompleteButton({
       {isActionPermitted(consultation, 'complete') && (
         <Button
           label={t('complete.label')}
-          variant={variant}
+          variant="secondary"
           disabled={!isOnline}
           onPress={sheet.open}
         />

@@ -9,7 +9,7 @@ import { usePeerKeyStore } from '../hooks/usePeerKeyStore';
 import { SafetyNumber } from './SafetyNumber';
 
 /** Explains why nothing can be encrypted for the other participant, and lets the user accept a new key. */
-export function PeerKeyNotice({ consultation, peerName, style }) {
+export function PeerKeyNotice({ consultation, peerName }) {
   const { t } = useTranslation('encryption');
   const { status, peer } = usePeerKey(consultation);
   const peerKeyStore = usePeerKeyStore();
@@ -31,7 +31,7 @@ export function PeerKeyNotice({ consultation, peerName, style }) {
   return (
     <>
       {status === 'missing' && peer && (
-        <Notice style={style}>{t('peerKey.missing', values)}</Notice>
+        <Notice>{t('peerKey.missing', values)}</Notice>
       )}
       {status === 'changed' && (
         <Notice
@@ -39,7 +39,6 @@ export function PeerKeyNotice({ consultation, peerName, style }) {
           icon={ShieldAlert}
           title={t('peerKey.changedTitle')}
           action={{ label: t('peerKey.review'), onPress: openReview }}
-          style={style}
         >
           {t('peerKey.changedMessage')}
         </Notice>

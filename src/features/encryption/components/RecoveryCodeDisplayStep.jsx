@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 
@@ -7,19 +6,15 @@ import {
   Notice,
   Screen,
   ScreenHeader,
-  showToast,
   StepIndicator,
+  useCopyText,
 } from '../../../components';
 import { Introduction } from './Introduction';
 import { RecoveryCodeWords } from './RecoveryCodeWords';
 
 export function RecoveryCodeDisplayStep({ words, onContinue }) {
   const { t } = useTranslation('encryption');
-
-  async function copyWords() {
-    await setStringAsync(words.join(' '));
-    showToast(t('common:copied'));
-  }
+  const copyText = useCopyText();
 
   return (
     <Screen
@@ -44,7 +39,7 @@ export function RecoveryCodeDisplayStep({ words, onContinue }) {
         size="small"
         icon={Copy}
         label={t('common:copy')}
-        onPress={copyWords}
+        onPress={() => copyText(words.join(' '))}
       />
     </Screen>
   );

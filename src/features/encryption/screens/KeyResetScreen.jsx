@@ -4,15 +4,13 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   ListCard,
   ListRow,
-  Notice,
   Screen,
   ScreenHeader,
+  SubmitFooter,
   useSheet,
 } from '../../../components';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { Introduction } from '../components/Introduction';
 import { ReauthenticationSheet } from '../components/ReauthenticationSheet';
 import { useCreateKey } from '../hooks/useCreateKey';
@@ -25,7 +23,6 @@ const CONSEQUENCES = [
 
 export function KeyResetScreen() {
   const { t } = useTranslation('encryption');
-  const isOnline = useIsOnline();
   const createKey = useCreateKey();
   const sheet = useSheet();
 
@@ -34,15 +31,11 @@ export function KeyResetScreen() {
       header={<ScreenHeader title={t('reset.title')} />}
       offlineBanner={false}
       footer={
-        <>
-          {!isOnline && <Notice>{t('common:offline.action')}</Notice>}
-          <Button
-            variant="danger"
-            label={t('reset.submit')}
-            disabled={!isOnline}
-            onPress={sheet.open}
-          />
-        </>
+        <SubmitFooter
+          variant="danger"
+          label={t('reset.submit')}
+          onPress={sheet.open}
+        />
       }
     >
       <Introduction

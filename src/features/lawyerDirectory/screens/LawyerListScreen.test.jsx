@@ -126,3 +126,13 @@ it('asks for an area when it has none', async () => {
 
   expect(screen.getByRole('button', { name: /Tenancy/ })).toBeOnTheScreen();
 });
+
+it('offers the emergency numbers when nobody is online', async () => {
+  await renderList(createLawyers(2), { online: true });
+
+  await userEvent.press(
+    screen.getByRole('button', { name: 'Emergency numbers' }),
+  );
+
+  expect(screen.getByText('112 · Emergency')).toBeOnTheScreen();
+});

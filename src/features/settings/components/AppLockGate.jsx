@@ -1,17 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { StyleSheet, View } from 'react-native';
 
+import { FullScreenOverlay } from '../../../components';
+import { AppLockContext } from '../../../hooks/useAppLockState';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useAppLock } from '../hooks/useAppLock';
 import { LockScreen } from '../screens/LockScreen';
-
-// The lock must cover open sheets, and iOS cannot present one Modal over a sibling Modal.
-const TopmostOverlay = Platform.select({
-  ios: FullWindowOverlay,
-  default: Modal,
-});
 
 /**
  * Hides `children` from the app switcher, and covers them while the app is locked.
@@ -36,12 +31,14 @@ export function AppLockGate({ children }) {
         aria-hidden={isLocked}
         style={[styles.content, isLocked && styles.hidden]}
       >
-        {children}
+        <AppLockContext value={{ isLocked, requestUnlock }}>
+          {children}
+        </AppLockContext>
       </View>
       {isLocked && (
-        <TopmostOverlay aria-label={t('appLock.title')}>
+        <FullScreenOverlay label={t('appLock.title')}>
           <LockScreen onUnlock={requestUnlock} />
-        </TopmostOverlay>
+        </FullScreenOverlay>
       )}
     </>
   );

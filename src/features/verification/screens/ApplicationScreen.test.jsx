@@ -112,3 +112,15 @@ it('resubmits a rejected application', async () => {
     await screen.findByText('Your application is in review'),
   ).toBeOnTheScreen();
 });
+
+it('returns to the review step after an edit that started there', async () => {
+  await renderApplication({});
+  await pressButton('Edit, Profile');
+  await screen.findByLabelText('Full name');
+
+  await pressButton('Save and continue');
+
+  expect(
+    await screen.findByRole('progressbar', { name: 'Step 4 of 4' }),
+  ).toBeOnTheScreen();
+});
