@@ -1,10 +1,12 @@
 import asyncio
 import logging
 import time
+from collections.abc import Sequence
 from contextlib import suppress
 from enum import IntEnum
 from typing import Any
 
+from channels.consumer import get_handler_name
 from channels.generic.websocket import AsyncWebsocketConsumer
 from knox.models import AuthToken
 from redis import RedisError
@@ -23,6 +25,7 @@ from terazi.realtime.frames import (
     serialize_error,
 )
 from terazi.realtime.handlers import run_frame_handler, run_in_thread
+from terazi.realtime.redis_outages import wait_until_redis_outage_ends
 from terazi.realtime.serializers import PresenceWatchSerializer
 from terazi.realtime.tokens import authenticate_frame, wait_until_token_ends
 
@@ -37,6 +40,7 @@ class CloseCode(IntEnum):
     MALFORMED_FRAME = 1007
     FRAME_TOO_LARGE = 1009
     SERVER_ERROR = 1011
+    SERVICE_RESTART = 1012
     UNAUTHORIZED = 4401
     AUTHENTICATION_TIMEOUT = 4408
 
@@ -47,7 +51,7 @@ class SocketConsumer(AsyncWebsocketConsumer):
     user: User
     token_digest: str | None = None
     presence_group_name: str | None = None
-    close_task: asyncio.Task[None] | None = None
+    close_tasks: Sequence[asyncio.Task[None]] = ()
     is_closed = False
     last_frame_time = 0.0
 
@@ -58,9 +62,14 @@ class SocketConsumer(AsyncWebsocketConsumer):
         finally:
             await self._release_resources()
 
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base method also closes old database connections, in one thread for all sockets.
+        # run_in_thread already does that.
+        await getattr(self, get_handler_name(message))(message)
+
     async def connect(self) -> None:
         await self.accept()
-        self.close_task = asyncio.create_task(self._close_after_authentication_timeout())
+        self.close_tasks = [asyncio.create_task(self._close_after_authentication_timeout())]
 
     async def close(self, code: int | None = None, reason: str | None = None) -> None:
         if not self.is_closed:
@@ -97,7 +106,7 @@ class SocketConsumer(AsyncWebsocketConsumer):
             await self.send(text)
 
     async def _authenticate_socket(self, frame: Frame) -> None:
-        self._cancel_close_task()
+        self._cancel_close_tasks()
         try:
             auth_token = await run_in_thread(authenticate_frame, frame=frame)
             self.user, self.token_digest = auth_token.user, auth_token.digest
@@ -108,7 +117,10 @@ class SocketConsumer(AsyncWebsocketConsumer):
             logger.exception("Socket authentication failed")
             await self.close(CloseCode.SERVER_ERROR)
         else:
-            self.close_task = asyncio.create_task(self._close_when_token_ends(auth_token))
+            self.close_tasks = [
+                asyncio.create_task(self._close_when_token_ends(auth_token)),
+                asyncio.create_task(self._close_after_redis_outage()),
+            ]
             await self._send_frame(serialize_frame(event_type="auth.ok", data=None))
 
     async def _answer_frame(self, frame: Frame) -> None:
@@ -166,12 +178,17 @@ class SocketConsumer(AsyncWebsocketConsumer):
         await wait_until_token_ends(auth_token)
         await self.close(CloseCode.UNAUTHORIZED)
 
-    def _cancel_close_task(self) -> None:
-        if self.close_task:
-            self.close_task.cancel()
+    async def _close_after_redis_outage(self) -> None:
+        """Events were lost during the outage, and the app refetches when it reconnects."""
+        await wait_until_redis_outage_ends()
+        await self.close(CloseCode.SERVICE_RESTART)
+
+    def _cancel_close_tasks(self) -> None:
+        for close_task in self.close_tasks:
+            close_task.cancel()
 
     async def _release_resources(self) -> None:
-        self._cancel_close_task()
+        self._cancel_close_tasks()
         for group_name in self._list_group_names():
             with suppress(RedisError):
                 await self.channel_layer.group_discard(group_name, self.channel_name)
