@@ -4,7 +4,12 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const TEST_FILES = ['**/*.test.js?(x)', '**/testing/**', 'test/**'];
+const TEST_FILES = [
+  '**/*.test.js?(x)',
+  'benchmarks/*.benchmark.js',
+  '**/testing/**',
+  'test/**',
+];
 
 const PHONE_ONLY_MODULES = [
   '@react-native-community/datetimepicker',
@@ -148,6 +153,7 @@ module.exports = defineConfig([
     files: [
       '*.config.js',
       '.ci/**',
+      'benchmarks/**',
       'dev/**',
       'e2e/**',
       'plugins/**',

@@ -25,7 +25,7 @@ export default defineConfig({
   outputDir: OUTPUT_DIRECTORY,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 1,
+  workers: '50%',
   timeout: 240_000,
   expect: { timeout: 20_000 },
   use: {
