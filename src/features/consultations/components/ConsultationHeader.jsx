@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { Avatar, ScreenHeader, useLayoutSize } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCounterpart } from '../hooks/useCounterpart';

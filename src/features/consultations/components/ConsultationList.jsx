@@ -4,7 +4,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PaginatedList, SkeletonList } from '../../../components';
+import {
+  EmptyState,
+  PaginatedList,
+  Section,
+  SkeletonList,
+} from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useConsultationsQuery } from '../hooks/useConsultationsQuery';
 import { isActionPermitted } from '../utils/consultationState';
@@ -18,13 +23,7 @@ const EMPTY_STATE_ICONS = {
 };
 const EMPTY_STATE_ROUTES = { client: 'Lawyers', lawyer: 'Availability' };
 
-function renderConsultation({ item }) {
-  return isActionPermitted(item, 'join') ? (
-    <JoinableConsultationCard consultation={item} />
-  ) : (
-    <ConsultationCard consultation={item} />
-  );
-}
+const isJoinable = consultation => isActionPermitted(consultation, 'join');
 
 /** The consultations of one `group`, loaded page by page. */
 export function ConsultationList({ group }) {
@@ -32,6 +31,22 @@ export function ConsultationList({ group }) {
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const query = useConsultationsQuery({ group });
+
+  function renderConsultation({ item, index }) {
+    if (isJoinable(item)) {
+      return <JoinableConsultationCard consultation={item} />;
+    }
+    const card = <ConsultationCard consultation={item} />;
+    const previousItem = query.data[index - 1];
+    const startsLaterSection =
+      group === 'upcoming' && previousItem && isJoinable(previousItem);
+
+    return startsLaterSection ? (
+      <Section label={t('list.later')}>{card}</Section>
+    ) : (
+      card
+    );
+  }
 
   return (
     <PaginatedList

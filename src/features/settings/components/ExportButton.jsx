@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitFooter } from '../../../components';
+import { encodeUtf8 } from '../../../crypto/utf8';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useExportMessages } from '../../messaging';
 import { useIssueDrafts } from '../../triage';
@@ -25,9 +26,7 @@ export function ExportButton({ getDeviceData }) {
       await files.shareFile({
         name: `terazi-${format(new Date(), 'yyyy-MM-dd')}.json`,
         mimeType: 'application/json',
-        bytes: new TextEncoder().encode(
-          JSON.stringify(data, null, JSON_INDENT_SIZE),
-        ),
+        bytes: encodeUtf8(JSON.stringify(data, null, JSON_INDENT_SIZE)),
       });
     },
     meta: { showsOwnError: true },
