@@ -40,7 +40,7 @@ export function WelcomeScreen({ navigation }) {
       <HeroBackground
         style={[styles.hero, { paddingTop: insets.top + spacing.md }]}
       >
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <Text variant="title">{t('common:appName')}</Text>
           <Button
             variant="surface"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListRow, Text } from '../../../components';
+import { IconTile, ListRow, Text, useLayoutSize } from '../../../components';
 import { CONSULTATION_TYPE_ICONS } from '../../../config/icons';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCounterpart } from '../../consultations';
@@ -12,6 +12,7 @@ export function ScheduleRow({ consultation }) {
   const navigation = useNavigation();
   const { formatTime, formatTurkiyeTime } = useFormatters();
   const { name } = useCounterpart(consultation);
+  const { isStacked } = useLayoutSize();
   const { id, start, type, area, status } = consultation;
   const hasStarted = status !== 'confirmed';
   const details = [
@@ -31,10 +32,14 @@ export function ScheduleRow({ consultation }) {
       title={name}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={
-        <IconTile
-          icon={status === 'completed' ? Check : CONSULTATION_TYPE_ICONS[type]}
-          tone={hasStarted ? 'success' : 'neutral'}
-        />
+        !isStacked && (
+          <IconTile
+            icon={
+              status === 'completed' ? Check : CONSULTATION_TYPE_ICONS[type]
+            }
+            tone={hasStarted ? 'success' : 'neutral'}
+          />
+        )
       }
       chevron={false}
       onPress={() =>

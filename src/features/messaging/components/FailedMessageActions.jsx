@@ -36,7 +36,7 @@ export function FailedMessageActions({ id, text, errorCode, canSend }) {
       <Text role="alert" variant="caption" color="danger" align="right">
         {t(isConsultationClosed ? 'failed.closed' : getErrorKey(errorCode))}
       </Text>
-      <Row gap="sm">
+      <Row wrap gap="sm" justify="flex-end">
         {canSend && (
           <Button
             variant="surface"

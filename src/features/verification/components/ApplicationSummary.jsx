@@ -16,7 +16,7 @@ function SummarySection({ label, onEdit, children }) {
 
   return (
     <Column gap="none">
-      <Row justify="space-between">
+      <Row wrap gap="none" justify="space-between">
         <SectionLabel>{label}</SectionLabel>
         <Button
           size="small"
