@@ -14,7 +14,7 @@ export function assessUrgency(text, { now }) {
   const sentences = splitSentences(text);
   const signals = [
     ...findDeadlineSignals(sentences, today),
-    ...sentences.flatMap(sentence => findEventSignals(sentence, today)),
+    ...findEventSignals(sentences, today),
   ];
   const signal =
     signals.find(({ urgency }) => urgency === 'high') ?? signals[0];

@@ -52,6 +52,18 @@ function countDaysUntilNumericDate([first, second, year], today) {
   return countDaysUntilDate(today, { day, month, year });
 }
 
+/** "2/5" with no year may be in the US order, so it counts as the earlier of its future readings. */
+function countDaysUntilAmbiguousDate([first, second], today) {
+  const dayCounts = [
+    countDaysUntilDate(today, { day: first, month: second }),
+    countDaysUntilDate(today, { day: second, month: first }),
+  ];
+  const futureDayCounts = dayCounts.filter(dayCount => dayCount >= 0);
+  return futureDayCounts.length > 0
+    ? Math.min(...futureDayCounts)
+    : dayCounts[0];
+}
+
 /** A future date needs no cue. Without a year, the tense must not place it in an earlier one. */
 function isFutureDate(mention) {
   const hasYear = Boolean(mention.groups.at(-1));
@@ -99,16 +111,23 @@ export const DATE_RULES = [
     isDeadline: isFutureDate,
   },
   {
-    // 05.02, on 5/2. Otherwise a one-digit month is a fraction or a decimal.
+    // on 5/2. Without the English preposition, it is a fraction.
     pattern:
-      /(?<!saat |at |[\d$£€.,])(\d\d?)[./](\d\d|(?<=\b(?:on|by|until|is|for) \d\d?\/)\d)(?![\d%]|[.,]\d| ?(?:tl|am|pm)\b)/g,
+      /(?<=\b(?:on|by|until|is|for|due) )(\d\d?)\/(\d)(?![\d%/]|[.,]\d| of\b)/g,
+    countDays: countDaysUntilAmbiguousDate,
+    isDeadline: isPendingDate,
+  },
+  {
+    // 05.02. With a one-digit month, it is a decimal.
+    pattern:
+      /(?<!saat |at |[\d$£€.,])(\d\d?)[./](\d\d)(?![\d%]|[.,]\d| ?(?:tl|am|pm)\b)/g,
     countDays: countDaysUntilNumericDate,
     isDeadline: isPendingDate,
   },
   {
     // the 5th, ayın 5'inde
     pattern:
-      /(?<=\b(?:on|by|until|till|before|is|for) )the (\d\d?)(?:st|nd|rd|th)\b(?! (?:floor|time|day|amendment))|\bayin (\d\d?)(?!\d)\w*/g,
+      /(?<=\b(?:on|by|until|till|before|is|for) )the (\d\d?)(?:st|nd|rd|th)\b(?! (?:floor|time|day|amendment))|(?<!\bher )\bayin (\d\d?)(?!\d)\w*/g,
     countDays([englishDay, turkishDay], today) {
       const day = Number(englishDay ?? turkishDay);
       const month = day < today.day ? today.month + 1 : today.month;

@@ -120,3 +120,24 @@ it('reads a January date in December as next year', () => {
 
   expect(getUrgency('The hearing is on 4 January', now)).toBe('high');
 });
+
+it.each([
+  'court 2moro',
+  'arraignment wed 9am',
+  'they said pay up in 48h or else',
+  'bailiffs are coming in the morning',
+  'my appeal time is almost up',
+  'pzt ye kadar ödemem lazım',
+  'istinaf süresi dolmak üzere',
+  'duruşma bu çarşambaya alındı',
+])('rates an informally worded close deadline high: %s', text => {
+  expect(getUrgency(text)).toBe('high');
+});
+
+it('takes the earlier future reading of a date that may be month-first', () => {
+  expect(getUrgency('the response is due 2/5')).toBe('high');
+});
+
+it('does not read "we\'d" as Wednesday', () => {
+  expect(getUrgency("We'd have to pay for the repair")).toBe('low');
+});

@@ -1,4 +1,4 @@
-import { EVENT_RULES } from './eventRules.js';
+import { selectEventRules } from './eventRules.js';
 import { joinPatterns } from './patterns.js';
 import { findMentions, getSurroundingText } from './sentences.js';
 
@@ -14,24 +14,41 @@ const NEGATION_AFTER =
 const NEGATED_VERB = /m(?:[ae](?:di|mis|z\b)|[iu]yor)\w*$/;
 const HYPOTHESIS_AFTER =
   /^\w*(?: (?:al|gel|cik|edil|ol)\w*)?(?<=[aeiu]r) ?m[iu](?!s)/;
-// "Can güvenliğim yok" is negative in form, and reports danger.
-const NEGATIVE_DANGER_PHRASE = /^can guvenli/;
+// "Can güvenliğim yok" and "bırakmıyorlar" are negative in form, and report an event.
+const NEGATIVE_FORM_EVENT = /^can guvenli|\b(?:birak|sal)(?:il)?m/;
+
+/** Wordings in which the words of an event mean something else. EVENT stands for the match. */
+const OTHER_MEANING = joinPatterns([
+  /what (?:is|are) (?:an? )?EVENT|EVENT\w* (?:nedir|ne demek)|(?:can|could) EVENT (?:you|someone)|used to EVENT/,
+  /(?:money|funds|deposit|parcel|package|goods|shipment|car) (?:(?:is|are|was|were|got|has|been|being) )+EVENT|EVENT (?:my|our|the) (?:parcel|package|goods|shipment)/,
+  /(?:isim|param|hakkim) EVENT|EVENT (?:gardiyan|memur|calisiyor|gorev)/,
+]);
 
 const YEARS_AGO = joinPatterns([
   /(?:years?|yrs?|decades?) (?:ago|back)|last year|as a (?:teen|kid|minor|juvenile)|when i was (?:\d\d|young|a )/,
-  /(?:yil|sene)(?:lar|ler)? (?:once|evvel)|gecen (?:yil|sene)/,
+  /(?:yil|sene)(?:lar|ler)? (?:once|evvel)|gecen (?:yil|sene)|yasindayken|cocukken|gencken/,
 ]);
 const YEAR = /\b(?:in (\d{4})\b|(\d{4}) ?(?:[dt][ae]\b|yilinda|senesinde))/;
 const STILL_CURRENT = joinPatterns([
   /still|since|again|now\b|today|tonight|yesterday|last (?:night|week)|this (?:morning|week)|(?:hours?|days?) ago/,
-  /hala|halen|beri|yine|tekrar|simdi|su ?an|bugun|dun\b|bu (?:sabah|gece|aksam|hafta)|(?:gun|saat) once|\w+yor/,
+  /hala|halen|beri|yine|tekrar|simdi|su ?an|bugun|dun\b|bu (?:sabah|gece|aksam|hafta)|(?:gun|saat) once|(?!istiyor)\w+yor/,
 ]);
 const DATE_CONTEXT_WORD_COUNT = 7;
+const CUE_CONTEXT_WORD_COUNT = 8;
+
+function hasCues(mention, cues) {
+  const context = getSurroundingText(mention, CUE_CONTEXT_WORD_COUNT);
+  return cues.every(cue => cue.test(context));
+}
+
+function hasOtherMeaning({ before, after }) {
+  return OTHER_MEANING.test(`${before}EVENT${after}`);
+}
 
 function isNegated({ text, before, after }) {
   const lastWord = text.split(' ').at(-1) + after.match(/^\w*/)[0];
   return (
-    !NEGATIVE_DANGER_PHRASE.test(text) &&
+    !NEGATIVE_FORM_EVENT.test(text) &&
     (NEGATION_BEFORE.test(before) ||
       NEGATION_AFTER.test(after) ||
       NEGATED_VERB.test(lastWord))
@@ -55,16 +72,21 @@ function isLongPast(mention, today) {
   );
 }
 
-/** Returns `{ urgency, mention }` for each arrest, danger, notice or lawsuit that `sentence` reports as real. */
-export function findEventSignals(sentence, today) {
-  return EVENT_RULES.flatMap(({ urgency, pattern }) =>
-    findMentions(sentence, pattern)
-      .filter(
-        mention =>
-          !isNegated(mention) &&
-          !isHypothetical(mention) &&
-          !isLongPast(mention, today),
-      )
-      .map(mention => ({ urgency, mention })),
+/** Returns `{ urgency, mention }` for each arrest, danger, notice or lawsuit that `sentences` report as real. */
+export function findEventSignals(sentences, today) {
+  return selectEventRules(sentences).flatMap(
+    ({ urgency, pattern, object, cues }) =>
+      sentences
+        .flatMap(sentence => findMentions(sentence, pattern))
+        .filter(
+          mention =>
+            (object?.test(mention.text) ?? true) &&
+            hasCues(mention, cues) &&
+            !hasOtherMeaning(mention) &&
+            !isNegated(mention) &&
+            !isHypothetical(mention) &&
+            !isLongPast(mention, today),
+        )
+        .map(mention => ({ urgency, mention })),
   );
 }

@@ -114,3 +114,53 @@ it.each([
 ])('ignores a word that only resembles an event: %s', text => {
   expect(getUrgency(text)).toBe('low');
 });
+
+it.each([
+  'police caught my nephew shoplifting',
+  'they locked my brother up on saturday',
+  'my asylum was refused and they will send me back',
+  'he dragged me by my hair',
+  'ex broke the restraining order and showed up at my house',
+  'oğlumu narkotik aldı',
+  'babam iki haftadır içeride',
+  'ülkeyi terk etmem istendi',
+  'kocam burnumu kırdı',
+  'kafana sıkarım dedi',
+])('rates an urgent event in lay words high: %s', text => {
+  expect(getUrgency(text)).toBe('high');
+});
+
+it.each(['kardeşimi salmıyorlar karakoldan', 'eski kocam peşimi bırakmıyor'])(
+  'rates an event that is negative only in form high: %s',
+  text => {
+    expect(getUrgency(text)).toBe('high');
+  },
+);
+
+it.each(['my uncle got detaind', 'got a paymnet order', 'esim tutklandi'])(
+  'rates a misspelled event high: %s',
+  text => {
+    expect(getUrgency(text)).toBe('high');
+  },
+);
+
+it('finds a Turkish document name in English text', () => {
+  expect(getUrgency('The postman left an odeme emri for me')).toBe('high');
+});
+
+it.each([
+  'I took my son to school',
+  'The police took my laptop',
+  'Oğlumu okuldan annesi aldı',
+])('ignores a verb without its cue or object: %s', text => {
+  expect(getUrgency(text)).toBe('low');
+});
+
+it.each([
+  'customs detained my parcel',
+  'my money is locked up in the company',
+  'cezaevinde gardiyanım mesai alamıyorum',
+  'ödeme emri nedir',
+])('ignores event words with another meaning: %s', text => {
+  expect(getUrgency(text)).toBe('low');
+});

@@ -1,6 +1,7 @@
 import { countDaysUntil, DAYS_PER_WEEK } from './calendar.js';
 import {
   hasCue,
+  hasNearbyTimeLimit,
   isDemandedDate,
   isLimit,
   isPendingDate,
@@ -17,11 +18,15 @@ const WEEKDAY_NAMES = [
   'saturday|cumartesi',
   'sunday|pazar',
 ];
-const WEEKDAY = `(${WEEKDAY_NAMES.join('|')})(?:y?[ae])?\\b`;
+const WEEKDAY = `(${WEEKDAY_NAMES.join('|')})(?:y?[ae]|d[ae]n(?= once))?\\b`;
 const NEXT_WEEK = '(?:next week|haftaya|(?:gelecek|onumuzdeki) hafta(?:ya)?)';
 
 function parseWeekday(name) {
   return WEEKDAY_NAMES.findIndex(names => names.split('|').includes(name));
+}
+
+function countDaysUntilWeekday(name, today) {
+  return (parseWeekday(name) - today.weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 
 function countDaysUntilNextWeek(today) {
@@ -53,8 +58,13 @@ export const RELATIVE_DAY_RULES = [
   },
   {
     pattern: compilePattern`\b(?:(?:this coming|this|next|bu|onumuzdeki|gelecek) )?${WEEKDAY}`,
-    countDays: ([name], today) =>
-      (parseWeekday(name) - today.weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK,
+    countDays: ([name], today) => countDaysUntilWeekday(name, today),
+    isDeadline: isPendingDate,
+  },
+  {
+    // Without a preposition or a time, "wed" is the normalized "we'd".
+    pattern: /\bwed\b(?:(?<=\b(?:on|by|this|until) wed)|(?= \d))/g,
+    countDays: (_groups, today) => countDaysUntilWeekday('wednesday', today),
     isDeadline: isPendingDate,
   },
   {
@@ -69,9 +79,29 @@ export const RELATIVE_DAY_RULES = [
   },
   {
     pattern:
-      /\b(?:today|tonight|midnight|this (?:afternoon|evening)|end of (?:the )?day|bu ?gun|bu (?:aksam|gece)\w*|aksama(?<!sabahtan aksama))\b/g,
+      /\b(?:today|tonight|midnight|this (?:afternoon|evening)|end of (?:the )?day|eod|(?<=by )(?:noon|\d\d? ?pm(?= or\b))|(?:oglene?|saat \d\d?y?[ae])(?= kadar (?:imza|ode|cevap|yatir|bosalt))|close of business|mesai bitimine|bu ?gun|bu (?:aksam|gece)\w*|aksama(?<!sabahtan aksama))\b/g,
     countDays: () => 0,
     isDeadline: isDemandedDate,
+  },
+  {
+    pattern:
+      /\b(?:in the (?:morning|am)|sabaha?|any (?:day|minute|moment)|her an)\b/g,
+    countDays: () => 1,
+    isDeadline: isProceedingDate,
+  },
+  {
+    // A time limit that is ending, or that has just ended.
+    pattern:
+      /\b(?:about to (?:run out|expire|end|pass)|(?:almost|nearly) (?:up|over|expired)|running out|(?:was|passed|expired|ended) yesterday|(?:dolmak|bitmek|gecmek) uzere|dun (?:doldu|bitti)|son gunu?(?:m|ndeyi[mz])|az kaldi)\b/g,
+    countDays: () => 0,
+    isDeadline: hasNearbyTimeLimit,
+  },
+  {
+    // An order to leave at once.
+    pattern:
+      /\b(?:(?:get out|move out|vacate) (?:immediately|right now|at once)|(?:hemen|derhal) (?:\w+ )?(?:cik|bosalt)(?:in)?)\b/g,
+    countDays: () => 0,
+    isDeadline: () => true,
   },
   {
     pattern:

@@ -1,4 +1,5 @@
 import { normalizeText } from '../tokenize.js';
+import { correctKeywords } from './spelling.js';
 
 // A full stop before a digit may end an abbreviation: "Feb. 5".
 const SENTENCE_BOUNDARY = /[!?;\n]|\.\s(?!\d)/;
@@ -22,7 +23,10 @@ export function splitSentences(text) {
     .split(SENTENCE_BOUNDARY)
     .map(part => part.trim().replace(/\s+/g, ' '))
     .filter(Boolean)
-    .map(original => ({ original, normalized: normalizeText(original) }));
+    .map(original => ({
+      original,
+      normalized: correctKeywords(normalizeText(original)),
+    }));
 }
 
 /** @returns {Mention[]} */
