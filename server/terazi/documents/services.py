@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from django.core.files import File
 from django.core.files.storage import default_storage
-from django.db import transaction
+from django.db import DatabaseError, transaction
 from rest_framework.exceptions import APIException, ValidationError
 
 from terazi.consultations.errors import ActionNotPermittedError
@@ -13,8 +13,11 @@ from terazi.core.database import release_database_connection
 from terazi.core.errors import IdConflictError
 from terazi.documents.models import ENCRYPTION_OVERHEAD_BYTES, Document
 from terazi.documents.signals import document_created
+from terazi.documents.tasks import delete_unreferenced_content
 from terazi.encryption.fields import encode_base64
 from terazi.encryption.selectors import require_current_keys
+
+CLEANUP_DELAY_SECONDS = 60
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -30,10 +33,7 @@ class DocumentUpload:
 
 
 def store_document(*, owner_id: UUID, upload: DocumentUpload) -> Document:
-    """Store the content, then the row. Repeating an upload returns the first document.
-
-    The content is kept after a database error, because the commit may have succeeded.
-    """
+    """Store the content, then the row. Repeating an upload returns the first document."""
     get_consultation(consultation_id=upload.consultation_id, user_id=owner_id)
     release_database_connection()
     storage_ref = default_storage.save(f"documents/{uuid4()}", upload.content)
@@ -41,6 +41,13 @@ def store_document(*, owner_id: UUID, upload: DocumentUpload) -> Document:
         document = _get_or_create_document(owner_id, upload, storage_ref)
     except APIException:
         default_storage.delete(storage_ref)
+        raise
+    except DatabaseError:
+        # The commit may have succeeded, which only a later query can tell.
+        delete_unreferenced_content.apply_async(
+            kwargs={"document_id": str(upload.document_id), "storage_ref": storage_ref},
+            countdown=CLEANUP_DELAY_SECONDS,
+        )
         raise
     if document.storage_ref != storage_ref:
         default_storage.delete(storage_ref)

@@ -4,11 +4,13 @@ from uuid import uuid4
 
 import pytest
 from django.core.files.storage import FileSystemStorage
+from django.db import OperationalError
 
 from terazi.accounts.tests.factories import UserFactory
 from terazi.consultations.choices import Status
 from terazi.consultations.tests.factories import ConsultationFactory
 from terazi.documents.models import ENCRYPTION_OVERHEAD_BYTES, MAX_DOCUMENT_SIZE_BYTES, Document
+from terazi.documents.tasks import delete_unreferenced_content
 from terazi.documents.tests.factories import CIPHERTEXT, DocumentFactory, build_upload
 
 MAX_CIPHERTEXT_SIZE_BYTES = MAX_DOCUMENT_SIZE_BYTES + ENCRYPTION_OVERHEAD_BYTES
@@ -112,3 +114,22 @@ def test_storage_failure_creates_no_document(consultation, upload_document, monk
         upload_document(consultation)
 
     assert not Document.objects.exists()
+
+
+def test_database_error_leaves_no_file(
+    consultation, upload_document, list_stored_files, monkeypatch
+):
+    monkeypatch.setattr(Document, "save", Mock(side_effect=OperationalError))
+
+    with pytest.raises(OperationalError):
+        upload_document(consultation)
+
+    assert list_stored_files() == []
+
+
+def test_cleanup_keeps_the_file_of_a_committed_document(list_stored_files):
+    document = DocumentFactory()
+
+    delete_unreferenced_content(document_id=str(document.id), storage_ref=document.storage_ref)
+
+    assert len(list_stored_files()) == 1
