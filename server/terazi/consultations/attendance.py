@@ -31,6 +31,7 @@ def record_call_heartbeat(*, consultation_id: UUID, user_id: UUID, is_connected:
     now = timezone.now()
     if user_id == consultation.client_id:
         consultation.client_seen_at = now
+        consultation.is_client_connected = is_connected
         peer_seen_at = consultation.lawyer_seen_at
     else:
         _record_lawyer_presence(consultation, now)
@@ -38,8 +39,8 @@ def record_call_heartbeat(*, consultation_id: UUID, user_id: UUID, is_connected:
 
     if _is_recent(consultation.media_seen_at, now):
         consultation.connected_duration += now - consultation.media_seen_at
-    # One participant's report alone must not make the call chargeable.
-    has_media = is_connected and _is_recent(peer_seen_at, now)
+    # The lawyer's report alone must not make the call chargeable.
+    has_media = is_connected and consultation.is_client_connected and _is_recent(peer_seen_at, now)
     consultation.media_seen_at = now if has_media else None
 
     if has_media and consultation.status == Status.CONFIRMED:

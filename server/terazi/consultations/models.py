@@ -90,6 +90,8 @@ class Consultation(models.Model):
     # Attendance, which decides whether the fee is captured.
     client_seen_at = models.DateTimeField(null=True, blank=True)
     lawyer_seen_at = models.DateTimeField(null=True, blank=True)
+    # Whether the client's latest heartbeat reported connected media.
+    is_client_connected = models.BooleanField(default=False)
     # The latest heartbeat if it reported connected media, otherwise NULL.
     media_seen_at = models.DateTimeField(null=True, blank=True)
     connected_duration = models.DurationField(default=timedelta)

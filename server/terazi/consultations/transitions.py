@@ -43,7 +43,7 @@ PROCESS_PAYMENT_TASK_NAME = "terazi.consultations.tasks.process_payment"
 
 def lock_consultation(consultation_id: UUID) -> Consultation:
     """Lock the row, which also guards its payment, and apply any deadline that has passed."""
-    Consultation.objects.select_for_update(no_key=True).only("id").get(id=consultation_id)
+    Consultation.objects.select_for_update(no_key=True).values_list("id").get(id=consultation_id)
     return _load_locked_consultation(consultation_id)
 
 

@@ -120,6 +120,7 @@ class Migration(migrations.Migration):
                 ("next_reminder_at", models.DateTimeField(blank=True, null=True)),
                 ("client_seen_at", models.DateTimeField(blank=True, null=True)),
                 ("lawyer_seen_at", models.DateTimeField(blank=True, null=True)),
+                ("is_client_connected", models.BooleanField(default=False)),
                 ("media_seen_at", models.DateTimeField(blank=True, null=True)),
                 ("connected_duration", models.DurationField(default=datetime.timedelta)),
                 ("lawyer_wait_duration", models.DurationField(default=datetime.timedelta)),

@@ -64,6 +64,15 @@ def test_one_participants_report_does_not_start_it(call, attend_call):
     assert get_outcome(call.id) == ("confirmed", "", "authorized")
 
 
+def test_lawyers_reports_add_no_time_while_the_client_reports_no_media(call, attend_call):
+    attend_call(call, [call.client_id], minutes=0, is_connected=False)
+
+    attend_call(call, [call.lawyer_id], minutes=1, is_connected=True)
+
+    call.refresh_from_db()
+    assert call.connected_duration == timedelta()
+
+
 @pytest.mark.parametrize("offset", [timedelta(minutes=-10, seconds=-1), timedelta(minutes=45)])
 def test_heartbeat_outside_the_join_window_is_refused(call, connect_call, time_machine, offset):
     time_machine.move_to(call.start + offset)
