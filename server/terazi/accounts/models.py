@@ -41,7 +41,6 @@ class User(AbstractBaseUser):
     consent_version = models.CharField(max_length=16, blank=True)
     consent_at = models.DateTimeField(null=True, blank=True)
     created_at = models.DateTimeField(default=timezone.now)
-    deleted_at = models.DateTimeField(null=True, blank=True)
 
     USERNAME_FIELD = "id"
 

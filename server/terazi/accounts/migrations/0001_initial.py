@@ -50,7 +50,6 @@ class Migration(migrations.Migration):
                 ("consent_version", models.CharField(blank=True, max_length=16)),
                 ("consent_at", models.DateTimeField(blank=True, null=True)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
-                ("deleted_at", models.DateTimeField(blank=True, null=True)),
             ],
             options={
                 "constraints": [
