@@ -180,6 +180,8 @@ REST_FRAMEWORK = {
     "DEFAULT_THROTTLE_CLASSES": ["terazi.core.rate_limits.ScopedWriteThrottle"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_METADATA_CLASS": None,
+    # Leaves ISO 8601 formatting to the renderer, which is faster.
+    "DATETIME_FORMAT": None,
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
     "NUM_PROXIES": TRUSTED_PROXY_COUNT,
     "URL_FORMAT_OVERRIDE": None,
