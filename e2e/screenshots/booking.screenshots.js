@@ -121,8 +121,8 @@ test(
     await captureScreen(page, 'booking-slot-empty');
     await clickButton('booking:book.otherLawyers');
 
-    await setGatewayMode(client, 'timeout');
     await openBookingAgain(page, { client, lawyer });
+    await setGatewayMode(client, 'timeout');
     await chooseSlot(page);
     await payFee(page);
     await page.getByText(t('booking:outcomes.pending.title')).waitFor();

@@ -10,11 +10,11 @@ export function DetailRow({ label, value, note, selectable = false }) {
     <View accessible style={styles.row}>
       <Text color="textMuted">{label}</Text>
       <Column gap="none" style={styles.value}>
-        <Text weight="medium" align="right" selectable={selectable}>
+        <Text weight="medium" selectable={selectable}>
           {value}
         </Text>
         {note ? (
-          <Text variant="caption" color="textMuted" align="right">
+          <Text variant="caption" color="textMuted">
             {note}
           </Text>
         ) : null}
@@ -24,6 +24,11 @@ export function DetailRow({ label, value, note, selectable = false }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-  value: { flexGrow: 1, flexShrink: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+  },
+  value: { flexShrink: 1, alignItems: 'flex-end' },
 });

@@ -3,13 +3,27 @@ import { StyleSheet } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE } from '../theme';
 import { Column } from './Column';
+import { DetailRow } from './DetailRow';
 import { Divider } from './Divider';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useLayoutSize } from './useLayoutSize';
 
-/** Labelled values side by side. Each of `items` is `{ label, value, icon?, muted? }`. */
+/** Labelled values side by side, or in rows with large text. Each of `items` is `{ label, value, icon?, muted? }`. */
 export function StatRow({ items }) {
+  const { isStacked } = useLayoutSize();
+
+  if (isStacked) {
+    return (
+      <Column gap="sm">
+        {items.map(({ label, value }) => (
+          <DetailRow key={label} label={label} value={value} />
+        ))}
+      </Column>
+    );
+  }
+
   return (
     <Row gap="sm" align="stretch">
       {items.map(({ label, value, icon, muted }, index) => (

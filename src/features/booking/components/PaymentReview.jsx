@@ -38,7 +38,11 @@ export function PaymentReview({ consultation, onRefresh }) {
   const releaseMutation = useCancelConsultation({
     onSuccess: () => navigation.goBack(),
   });
-  const { feeKurus, holdExpiresAt, payment } = consultation;
+  const { feeKurus, freeCancellationUntil, holdExpiresAt, mode, payment } =
+    consultation;
+  // The full terms can be scrolled out of view while Pay is visible.
+  const hasCancellationFee =
+    mode === 'scheduled' && Boolean(freeCancellationUntil);
 
   return (
     <Screen
@@ -54,6 +58,9 @@ export function PaymentReview({ consultation, onRefresh }) {
             <PaymentOutcomeNotice payment={payment} error={form.error} />
           )}
           {!isOnline && <FooterNote>{t('offline')}</FooterNote>}
+          {isOnline && hasCancellationFee && (
+            <FooterNote>{t('payment.cancellationFee')}</FooterNote>
+          )}
           <Button
             icon={Lock}
             label={t('payment.pay', { amount: formatAmount(feeKurus) })}

@@ -173,7 +173,10 @@ describe('the first booking', () => {
 
 it.each([
   [/Cancel with a full refund/, null],
-  [/Free cancellation until/, addDays(Date.now(), 1).toISOString()],
+  [
+    /Free cancellation, up to a day before/,
+    addDays(Date.now(), 1).toISOString(),
+  ],
   [/No refund once confirmed/, addDays(Date.now(), -1).toISOString()],
 ])(
   'states the cancellation rule %s before payment',
@@ -201,4 +204,14 @@ it('offers to start again after the hold has expired', async () => {
       params: { lawyerId: LAWYER_ID, area: 'tenancy', type: 'video' },
     },
   ]);
+});
+
+it('repeats a no-refund rule above Pay', async () => {
+  await renderPayment({
+    freeCancellationUntil: addDays(Date.now(), 1).toISOString(),
+  });
+
+  expect(
+    await screen.findByText('No refund in the last 24 hours.'),
+  ).toBeOnTheScreen();
 });

@@ -14,7 +14,9 @@ it('opens the earliest accepted consultation', async () => {
   });
   const { navigations } = await renderScreen(<NextConsultationCard />);
 
-  await userEvent.press(await screen.findByText('Video with Av. Elif Karaca'));
+  await userEvent.press(
+    await screen.findByText('Video call with Av. Elif Karaca'),
+  );
 
   expect(navigations).toEqual([
     { name: 'ConsultationDetail', params: { consultationId: CONSULTATION_ID } },
