@@ -27,7 +27,7 @@ const WORD_FILE = {
 
 async function renderNoticeImage(context) {
   const page = await context.newPage();
-  await page.setContent(`<article style="height: 420px; padding: 40px; font: 13px/2 serif">
+  await page.setContent(`<article style="height: 420px; padding: 40px; background: white; font: 13px/2 serif">
     <h3>İHTARNAME</h3><p>Kiralananın otuz gün içinde tahliye edilmesini ihtar ederim.</p></article>`);
   const image = await page.getByRole('article').screenshot();
   await page.close();

@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
-import { Card, Column, DateTile, Icon, Row, Text } from '../../../components';
+import {
+  Card,
+  Column,
+  DateTile,
+  Icon,
+  Row,
+  Text,
+  useLayoutSize,
+} from '../../../components';
 import { UnreadBadge } from '../../messaging';
 import { useCounterpart } from '../hooks/useCounterpart';
 import { ConsultationCaption } from './ConsultationCaption';
@@ -12,6 +20,7 @@ import { StatusBadge } from './StatusBadge';
 export function ConsultationCard({ consultation }) {
   const navigation = useNavigation();
   const { name } = useCounterpart(consultation);
+  const { isNarrow } = useLayoutSize();
   const isUnpaid = consultation.status === 'payment_pending';
 
   return (
@@ -40,7 +49,7 @@ export function ConsultationCard({ consultation }) {
             <UnreadBadge consultationId={consultation.id} />
           </Row>
         </Column>
-        <Icon icon={ChevronRight} color="textMuted" />
+        {!isNarrow && <Icon icon={ChevronRight} color="textMuted" />}
       </Row>
     </Card>
   );

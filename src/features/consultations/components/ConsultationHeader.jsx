@@ -32,6 +32,7 @@ export function ConsultationHeader({ consultation, below }) {
             consultation={consultation}
             size="small"
             label={t('join.shortLabel')}
+            hideIcon={isNarrow}
           />
         )
       }

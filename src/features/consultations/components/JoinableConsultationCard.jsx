@@ -9,6 +9,7 @@ import {
   Row,
   Text,
   Touchable,
+  useLayoutSize,
 } from '../../../components';
 import { UnreadBadge } from '../../messaging';
 import { useCounterpart } from '../hooks/useCounterpart';
@@ -20,6 +21,7 @@ import { StartCountdownLabel } from './StartCountdownLabel';
 export function JoinableConsultationCard({ consultation }) {
   const navigation = useNavigation();
   const { name, avatarName, photoUrl } = useCounterpart(consultation);
+  const { isNarrow } = useLayoutSize();
 
   return (
     <HeroCard>
@@ -40,7 +42,7 @@ export function JoinableConsultationCard({ consultation }) {
             <Text variant="subtitle">{name}</Text>
             <ConsultationCaption consultation={consultation} />
           </Column>
-          <Icon icon={ChevronRight} color="accentText" />
+          {!isNarrow && <Icon icon={ChevronRight} color="accentText" />}
         </Row>
       </Touchable>
       <JoinButton consultation={consultation} />

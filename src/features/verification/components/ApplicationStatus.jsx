@@ -11,6 +11,7 @@ import {
   Notice,
   Screen,
   ScreenHeader,
+  useLayoutSize,
 } from '../../../components';
 import { ProfileFacts } from '../../profile';
 import { hasAllFiles } from '../utils/applicationProgress';
@@ -25,6 +26,7 @@ const STATUS_ICONS = {
 export function ApplicationStatus({ profile, files, onEdit }) {
   const { t } = useTranslation('verification');
   const navigation = useNavigation();
+  const { isNarrow } = useLayoutSize();
   const status = profile.verification;
   const availabilityButton = (
     <Button
@@ -53,7 +55,7 @@ export function ApplicationStatus({ profile, files, onEdit }) {
       footer={footers[status]}
     >
       <EmptyState
-        compact
+        compact={isNarrow}
         icon={STATUS_ICONS[status]}
         title={t(`status.${status}.title`)}
         message={t(`status.${status}.message`)}

@@ -14,6 +14,7 @@ import {
   PaginatedList,
   Screen,
   ScreenHeader,
+  SkeletonList,
   TextField,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -87,6 +88,7 @@ export function DecisionsScreen({ navigation }) {
         query={decisionsQuery}
         renderItem={({ item }) => renderDecision(item)}
         keyboardShouldPersistTaps="handled"
+        skeleton={<SkeletonList leading="none" />}
         emptyState={emptyState}
       />
     </Screen>
