@@ -1,5 +1,4 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
@@ -31,14 +30,6 @@ export function AreaChoices({ draft, actions }) {
   }
   return (
     <>
-      {draft.urgency === 'high' && (
-        <Button
-          label={t('result.urgent.seeOnlineLawyers')}
-          icon={Phone}
-          variant="secondary"
-          onPress={() => actions.openLawyers({ online: true })}
-        />
-      )}
       <AreaCardList
         label={t('result.alternatives')}
         areas={listAlternativeAreas(draft)}

@@ -2,7 +2,6 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   FadeIn,
   Notice,
   QueryBoundary,
@@ -13,6 +12,7 @@ import { AreaChoices } from '../components/AreaChoices';
 import { DeleteDraftButton } from '../components/DeleteDraftButton';
 import { DescriptionSection } from '../components/DescriptionSection';
 import { ResultCard } from '../components/ResultCard';
+import { ResultFooter } from '../components/ResultFooter';
 import { UrgentHelp } from '../components/UrgentHelp';
 import { useDraftActions } from '../hooks/useDraftActions';
 import { useIssueDraft } from '../hooks/useIssueDrafts';
@@ -47,12 +47,7 @@ export function IssueResultScreen({ route, navigation }) {
       }
       footer={
         draft?.area && (
-          <Button
-            label={t('result.seeLawyers', {
-              area: t(`domain:areas.${draft.area}.shortName`),
-            })}
-            onPress={() => actions.openLawyers()}
-          />
+          <ResultFooter draft={draft} onOpenLawyers={actions.openLawyers} />
         )
       }
     >
