@@ -1,5 +1,5 @@
 import { base64 } from '@scure/base';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { encodeRecoveryCode, parseRecoveryCode } from './recoveryCode';
 import { vectors } from './testing/vectors';

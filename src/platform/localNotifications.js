@@ -41,6 +41,7 @@ export const localNotifications = {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: channelName,
+      // eslint-disable-next-line import/namespace -- the rule misses this `export *` of the library
       importance: Notifications.AndroidImportance.HIGH,
     });
     for (const { id, title, body, date, payload } of notifications) {
