@@ -1,33 +1,28 @@
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Calendar as MonthGrid, LocaleConfig } from 'react-native-calendars';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { formatISO } from 'date-fns/formatISO';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '../hooks/useFormatters';
 import { spacing } from '../theme';
-import { CalendarContext } from './CalendarContext';
 import { CalendarDay } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
 import { Card } from './Card';
+import { Row } from './Row';
 
 const MONDAY = 1;
-const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
-/** react-native-calendars announces each month change to screen readers in its global locale. */
-function useCalendarLocale() {
-  const { language } = useTranslation().i18n;
-  const { formatPattern } = useFormatters();
-
-  useEffect(() => {
-    const monthNames = Array.from({ length: 12 }, (_, monthIndex) =>
-      formatPattern(new Date(2000, monthIndex), 'LLLL'),
-    );
-    LocaleConfig.locales[language] = {
-      ...LocaleConfig.locales[''],
-      monthNames,
-    };
-    LocaleConfig.defaultLocale = language;
-  }, [language, formatPattern]);
+/** Returns the weeks that overlap the month, each as its seven days. */
+function listWeeks(monthStart) {
+  return eachWeekOfInterval(
+    { start: monthStart, end: endOfMonth(monthStart) },
+    { weekStartsOn: MONDAY },
+  ).map(start => eachDayOfInterval({ start, end: endOfISOWeek(start) }));
 }
 
 /**
@@ -42,33 +37,49 @@ export function Calendar({
   selectedDates,
   onDayPress,
 }) {
-  useCalendarLocale();
+  const [monthStart, setMonthStart] = useState(() =>
+    startOfMonth(parseISO(minDate)),
+  );
+  const weeks = listWeeks(monthStart);
+
+  function renderDay(day) {
+    const date = formatISO(day, { representation: 'date' });
+    return (
+      <CalendarDay
+        day={day}
+        enabled={
+          availableDates?.includes(date) ?? (date >= minDate && date <= maxDate)
+        }
+        highlighted={highlightedDates?.includes(date)}
+        selected={selectedDates.includes(date)}
+        onPress={() => onDayPress(date)}
+      />
+    );
+  }
 
   return (
-    <CalendarContext
-      value={{
-        minDate,
-        maxDate,
-        availableDates,
-        highlightedDates,
-        selectedDates,
-        onDayPress,
-      }}
-    >
-      <Card style={styles.card}>
-        <MonthGrid
-          current={minDate}
-          firstDay={MONDAY}
-          hideExtraDays
-          customHeader={CalendarHeader}
-          dayComponent={CalendarDay}
-          theme={GRID_THEME}
-        />
-      </Card>
-    </CalendarContext>
+    <Card style={styles.card}>
+      <CalendarHeader
+        monthStart={monthStart}
+        weekdays={weeks[0]}
+        minDate={minDate}
+        maxDate={maxDate}
+        onMonthChange={setMonthStart}
+      />
+      {weeks.map(week => (
+        <Row key={week[0].getTime()} gap="none">
+          {week.map(day => (
+            <View key={day.getTime()} style={styles.cell}>
+              {isSameMonth(day, monthStart) && renderDay(day)}
+            </View>
+          ))}
+        </Row>
+      ))}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.xs, paddingBottom: spacing.md },
+  card: { gap: spacing.none, padding: spacing.xs, paddingBottom: spacing.md },
+  cell: { flex: 1 },
 });
