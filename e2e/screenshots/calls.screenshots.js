@@ -79,7 +79,7 @@ test('leaving a call', async ({ openDevice }) => {
   await getButton(page, 'calls:bar.returnToCall').click();
   await getButton(page, 'calls:controls.hangUp').click();
   await captureWithText(page, 'inactive.hungUp.title', 'ended-hung-up');
-  await advanceConsultationClock(consultation, 20);
+  await advanceConsultationClock(consultation, 46);
   await captureWithText(page, 'inactive.closed.title', 'ended-closed');
 });
 
