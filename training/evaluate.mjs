@@ -79,6 +79,6 @@ printTable('Urgency', LANGUAGE_CODES, language =>
 );
 execFileSync(
   process.execPath,
-  [...process.execArgv, '--jitless', 'training/benchmark.mjs'],
+  [...process.execArgv, '--jitless', 'benchmarks/classification.mjs'],
   { stdio: 'inherit' },
 );
