@@ -41,8 +41,10 @@ export const startSession = createAsyncThunk(
  */
 export const endSession = createAsyncThunk(
   'session/end',
-  (_options, { extra: { secureStore } }) =>
-    secureStore.removeItem(SESSION_SECURE_STORE_KEY),
+  async (_options, { extra: { secureStore } }) => {
+    await AsyncStorage.removeItem(HAS_SIGNED_IN_STORAGE_KEY);
+    await secureStore.removeItem(SESSION_SECURE_STORE_KEY);
+  },
 );
 
 export const sessionSlice = createSlice({
