@@ -168,3 +168,20 @@ for (const [role, screens] of Object.entries(SCREENS_BY_ROLE)) {
     },
   );
 }
+
+test(
+  'loading and error states of a consultation link',
+  { tag: '@state' },
+  async ({ openDevice }) => {
+    const screen = {
+      name: 'consultations-detail',
+      apiPath: '/consultations/*',
+    };
+    const page = await openDevice({ account: await createAccount('client') });
+    const startFailure = await suspendUntilFailure(page, screen.apiPath);
+
+    await page.goto(`/consultations/${crypto.randomUUID()}`);
+
+    await captureQueryStates(page, screen, startFailure);
+  },
+);
