@@ -22,6 +22,7 @@ const CHROMIUM_ARGUMENTS = [
 export default defineConfig({
   testDir: './e2e',
   testMatch: '*.spec.js',
+  globalSetup: require.resolve('./e2e/support/buildPreview'),
   outputDir: OUTPUT_DIRECTORY,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
