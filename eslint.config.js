@@ -4,12 +4,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const TEST_FILES = [
-  '**/*.test.js?(x)',
-  'benchmarks/*.benchmark.js',
-  '**/testing/**',
-  'test/**',
-];
+const TEST_FILES = ['**/*.test.js?(x)', 'benchmarks/*.benchmark.js', 'test/**'];
 
 const PHONE_ONLY_MODULES = [
   '@react-native-community/datetimepicker',

@@ -7,14 +7,8 @@ import { Text } from '../src/components/Text';
 import { PaymentScreen } from '../src/features/booking/screens/PaymentScreen';
 import { ConsultationsScreen } from '../src/features/consultations/screens/ConsultationsScreen';
 import { HomeScreen } from '../src/features/home/screens/HomeScreen';
-import {
-  renderThread,
-  typeText,
-} from '../src/features/messaging/testing/renderThread';
-import {
-  createDraft,
-  renderWithDrafts,
-} from '../src/features/triage/testing/renderWithDrafts';
+import { renderThread, typeText } from './messaging/renderThread';
+import { createDraft, renderWithDrafts } from './triage/renderWithDrafts';
 import { AccountProviders } from '../src/providers/AccountProviders';
 import {
   CONSULTATION_ID,

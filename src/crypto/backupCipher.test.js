@@ -7,7 +7,7 @@ import {
   flipBit,
   OTHER_ID,
   vectors,
-} from './testing/vectors';
+} from '../../test/crypto/vectors';
 
 const keyring = createVectorKeyring('sender', 'earlierSender');
 const { backup } = vectors.backups.code;

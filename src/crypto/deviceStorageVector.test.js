@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createFakeSecureStore } from '../../test/platform/secureStore';
 import { createEncryptedStorage } from '../storage/encryptedStorage';
-import { vectors } from './testing/vectors';
+import { vectors } from '../../test/crypto/vectors';
 
 it('decrypts the device storage test vector', async () => {
   const { storageKey, userId, name, storedValue, value } =

@@ -12,7 +12,7 @@ import {
   flipBit,
   OTHER_ID,
   vectors,
-} from './testing/vectors';
+} from '../../test/crypto/vectors';
 import { decodeUtf8 } from './utf8';
 
 const { row, content, fileName, text } = vectors.document;

@@ -1,7 +1,7 @@
 import { x25519 } from '@noble/curves/ed25519.js';
 
 import { deriveSharedKey } from './keyDerivation';
-import { getKeyPair } from './testing/vectors';
+import { getKeyPair } from '../../test/crypto/vectors';
 
 jest.mock('@noble/curves/ed25519.js', () => {
   const actual = jest.requireActual('@noble/curves/ed25519.js');

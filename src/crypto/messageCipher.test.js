@@ -8,7 +8,7 @@ import {
   flipBit,
   OTHER_ID,
   vectors,
-} from './testing/vectors';
+} from '../../test/crypto/vectors';
 
 const sender = createVectorKeyring('sender');
 const recipient = createVectorKeyring('recipient');

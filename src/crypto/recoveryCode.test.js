@@ -2,7 +2,7 @@ import { base64 } from '@scure/base';
 import * as fc from 'fast-check';
 
 import { encodeRecoveryCode, parseRecoveryCode } from './recoveryCode';
-import { vectors } from './testing/vectors';
+import { vectors } from '../../test/crypto/vectors';
 
 const CODE = vectors.recoveryCode;
 const WORDS = CODE.split(' ');

@@ -1,5 +1,5 @@
 import { computeSafetyNumber } from './safetyNumber';
-import { vectors } from './testing/vectors';
+import { vectors } from '../../test/crypto/vectors';
 
 function formatSafetyNumber(name, peerName) {
   return computeSafetyNumber(

@@ -5,7 +5,7 @@ import {
   getKeyPair,
   OTHER_ID,
   vectors,
-} from './testing/vectors';
+} from '../../test/crypto/vectors';
 import { decryptTransfer, encryptTransfer } from './transferCipher';
 
 const keyring = createVectorKeyring('sender', 'earlierSender');

@@ -4,7 +4,7 @@ import { pressButton } from '../../../../test/authFixtures';
 import { renderScreen } from '../../../../test/renderScreen';
 import { createUser } from '../../../../test/userFixtures';
 import { AppLockContext } from '../../../hooks/useAppLockState';
-import { createInstantRequest } from '../testing/callFixtures';
+import { createInstantRequest } from '../../../../test/calls/callFixtures';
 import { IncomingCall } from './IncomingCall';
 
 async function renderWhileLocked() {

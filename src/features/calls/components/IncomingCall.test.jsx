@@ -9,8 +9,8 @@ import { mockApi } from '../../../../test/mockApi';
 import {
   createCallConsultation,
   createInstantRequest,
-} from '../testing/callFixtures';
-import { renderCallScreen } from '../testing/renderCallScreen';
+} from '../../../../test/calls/callFixtures';
+import { renderCallScreen } from '../../../../test/calls/renderCallScreen';
 
 const OtherScreen = () => null;
 

@@ -6,9 +6,9 @@ import { OTHER_KEY } from '../../../../test/encryptionFixtures';
 import { mockApi } from '../../../../test/mockApi';
 import { createFakePlatform } from '../../../../test/platform';
 import { getConsultationQueryKey } from '../../consultations';
-import { createCallConsultation } from '../testing/callFixtures';
-import { CALL_JOINS_PATH } from '../testing/fakeCallServer';
-import { renderCallScreen } from '../testing/renderCallScreen';
+import { createCallConsultation } from '../../../../test/calls/callFixtures';
+import { CALL_JOINS_PATH } from '../../../../test/calls/fakeCallServer';
+import { renderCallScreen } from '../../../../test/calls/renderCallScreen';
 import { CallScreen } from './CallScreen';
 
 let lawyer;

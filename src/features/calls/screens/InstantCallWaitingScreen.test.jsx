@@ -10,8 +10,8 @@ import { LAWYER_ID } from '../../../../test/userFixtures';
 import {
   createCallConsultation,
   createInstantRequest,
-} from '../testing/callFixtures';
-import { renderCallScreen } from '../testing/renderCallScreen';
+} from '../../../../test/calls/callFixtures';
+import { renderCallScreen } from '../../../../test/calls/renderCallScreen';
 import { InstantCallWaitingScreen } from './InstantCallWaitingScreen';
 
 async function renderRingingRequest() {

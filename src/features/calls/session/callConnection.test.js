@@ -1,6 +1,6 @@
 import { CONSULTATION_ID } from '../../../../test/consultationFixtures';
 import { otherKeyring } from '../../../../test/encryptionFixtures';
-import { createFakeCallServer } from '../testing/fakeCallServer';
+import { createFakeCallServer } from '../../../../test/calls/fakeCallServer';
 import {
   CALL_HEARTBEAT_INTERVAL_MS,
   CONNECTION_TIMEOUT_MS,

@@ -3,7 +3,7 @@ import { CodedError } from '../../../api/errors';
 import {
   CALL_JOINS_PATH,
   createFakeCallServer,
-} from '../testing/fakeCallServer';
+} from '../../../../test/calls/fakeCallServer';
 import { CALL_HEARTBEAT_INTERVAL_MS } from './callConnection';
 
 let server;

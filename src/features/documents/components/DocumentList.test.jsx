@@ -14,7 +14,7 @@ import {
 } from '../../../../test/messagingFixtures';
 import { mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
-import { pressWhenEnabled } from '../../messaging/testing/renderThread';
+import { pressWhenEnabled } from '../../../../test/messaging/renderThread';
 import { DocumentList } from './DocumentList';
 
 function mockDocumentList(results) {

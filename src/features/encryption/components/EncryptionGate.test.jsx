@@ -12,7 +12,7 @@ import {
   renderGate,
   renderNewDevice,
   UNLOCKED_TEXT,
-} from '../testing/renderGate';
+} from '../../../../test/encryption/renderGate';
 
 const RESTORE_TEXT = /Your encryption key is not on this phone/;
 

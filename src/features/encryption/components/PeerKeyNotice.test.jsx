@@ -15,7 +15,7 @@ import { Text } from '../../../components';
 import { computeSafetyNumber } from '../../../crypto/safetyNumber';
 import { createEncryptedStorage } from '../../../storage/encryptedStorage';
 import { usePeerKey } from '../hooks/usePeerKey';
-import { expectText } from '../testing/renderGate';
+import { expectText } from '../../../../test/encryption/renderGate';
 import { PeerKeyNotice } from './PeerKeyNotice';
 
 const ROWS = {

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { CLIENT_KEY } from '../../../../test/encryptionFixtures';
 import { renderScreen } from '../../../../test/renderScreen';
 import { Text } from '../../../components';
-import { mockKeyServer } from '../testing/mockKeyServer';
+import { mockKeyServer } from '../../../../test/encryption/mockKeyServer';
 import { useDeviceKeyPairs } from './useDeviceKeyPairs';
 
 function LoadStatus() {

@@ -9,8 +9,8 @@ import {
 } from '../../../../test/encryptionFixtures';
 import { renderScreen } from '../../../../test/renderScreen';
 import { Button } from '../../../components';
-import { mockKeyServer } from '../testing/mockKeyServer';
-import { getKeyPairStore } from '../testing/renderGate';
+import { mockKeyServer } from '../../../../test/encryption/mockKeyServer';
+import { getKeyPairStore } from '../../../../test/encryption/renderGate';
 import { useAccountKeys } from './useAccountKeys';
 import { useRemoveDeviceKeys } from './useRemoveDeviceKeys';
 

@@ -3,14 +3,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/authFixtures';
 import { clientKeyring } from '../../../../test/encryptionFixtures';
 import { mockApi } from '../../../../test/mockApi';
-import { createCodeBackup } from '../testing/backups';
+import { createCodeBackup } from '../../../../test/encryption/backups';
 import {
   expectText,
   reauthenticate,
   renderBackupScreen,
   renderNewAccount,
   UNLOCKED_TEXT,
-} from '../testing/renderGate';
+} from '../../../../test/encryption/renderGate';
 import { decryptCodeBackups } from '../utils/decryptCodeBackups';
 
 async function readWords() {

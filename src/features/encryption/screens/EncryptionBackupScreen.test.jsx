@@ -9,12 +9,15 @@ import {
   otherKeyring,
 } from '../../../../test/encryptionFixtures';
 import { createFakePasskeys } from '../../../../test/platform/passkeys';
-import { createCodeBackup, createPasskeyBackup } from '../testing/backups';
+import {
+  createCodeBackup,
+  createPasskeyBackup,
+} from '../../../../test/encryption/backups';
 import {
   expectText,
   reauthenticate,
   renderBackupScreen,
-} from '../testing/renderGate';
+} from '../../../../test/encryption/renderGate';
 
 async function openRemoval() {
   await renderBackupScreen({

@@ -6,7 +6,7 @@ import {
   launchApp,
   renderNewAccount,
   UNLOCKED_TEXT,
-} from '../testing/renderGate';
+} from '../../../../test/encryption/renderGate';
 
 it('returns after a restart while the user has not chosen', async () => {
   const { platform, unmount } = await renderNewAccount();

@@ -4,13 +4,16 @@ import { pressButton } from '../../../../test/authFixtures';
 import { mockApi } from '../../../../test/mockApi';
 import { createFakePlatform } from '../../../../test/platform';
 import { derivePublicKey } from '../../../crypto/keyPair';
-import { listPostedBodies, mockKeyServer } from '../testing/mockKeyServer';
+import {
+  listPostedBodies,
+  mockKeyServer,
+} from '../../../../test/encryption/mockKeyServer';
 import {
   expectText,
   getKeyPairStore,
   launchApp,
   renderNewAccount,
-} from '../testing/renderGate';
+} from '../../../../test/encryption/renderGate';
 
 it('sends only the public key of the key pair that it stores', async () => {
   const { platform, server } = await renderNewAccount();

@@ -6,7 +6,7 @@ import {
   expectText,
   reauthenticate,
   renderNewDevice,
-} from '../testing/renderGate';
+} from '../../../../test/encryption/renderGate';
 
 async function startReset() {
   const app = await renderNewDevice();

@@ -9,14 +9,17 @@ import {
   otherKeyring,
 } from '../../../../test/encryptionFixtures';
 import { mockApi } from '../../../../test/mockApi';
-import { createCodeBackup, RECOVERY_CODE } from '../testing/backups';
+import {
+  createCodeBackup,
+  RECOVERY_CODE,
+} from '../../../../test/encryption/backups';
 import {
   expectText,
   getKeyPairStore,
   renderNewDevice,
   submitRecoveryCode,
   UNLOCKED_TEXT,
-} from '../testing/renderGate';
+} from '../../../../test/encryption/renderGate';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 

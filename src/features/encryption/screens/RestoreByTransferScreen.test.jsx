@@ -8,12 +8,12 @@ import {
 } from '../../../../test/encryptionFixtures';
 import { createErrorBody, mockApi } from '../../../../test/mockApi';
 import { encryptTransfer } from '../../../crypto/transferCipher';
-import { listPostedBodies } from '../testing/mockKeyServer';
+import { listPostedBodies } from '../../../../test/encryption/mockKeyServer';
 import {
   expectText,
   renderNewDevice,
   UNLOCKED_TEXT,
-} from '../testing/renderGate';
+} from '../../../../test/encryption/renderGate';
 import { parseTransferCode } from '../utils/transferCode';
 
 jest.mock('react-native-qrcode-svg', () => jest.fn(() => null));

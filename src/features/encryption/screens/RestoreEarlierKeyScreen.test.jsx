@@ -7,12 +7,15 @@ import {
   OTHER_KEY,
   otherKeyring,
 } from '../../../../test/encryptionFixtures';
-import { createCodeBackup, RECOVERY_CODE } from '../testing/backups';
+import {
+  createCodeBackup,
+  RECOVERY_CODE,
+} from '../../../../test/encryption/backups';
 import {
   expectText,
   renderBackupScreen,
   submitRecoveryCode,
-} from '../testing/renderGate';
+} from '../../../../test/encryption/renderGate';
 
 async function openScreen(backups) {
   await renderBackupScreen({ keys: [CLIENT_KEY, OTHER_KEY], backups });

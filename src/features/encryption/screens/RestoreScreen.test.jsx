@@ -3,12 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/authFixtures';
 import { clientKeyring } from '../../../../test/encryptionFixtures';
 import { createFakePlatform } from '../../../../test/platform';
-import { createCodeBackup, createPasskeyBackup } from '../testing/backups';
+import {
+  createCodeBackup,
+  createPasskeyBackup,
+} from '../../../../test/encryption/backups';
 import {
   expectText,
   renderNewDevice,
   UNLOCKED_TEXT,
-} from '../testing/renderGate';
+} from '../../../../test/encryption/renderGate';
 
 it('restores the key with a passkey', async () => {
   const platform = createFakePlatform();

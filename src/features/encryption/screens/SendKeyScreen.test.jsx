@@ -5,8 +5,11 @@ import { CLIENT_KEY, clientKeyring } from '../../../../test/encryptionFixtures';
 import { createErrorBody, mockApi } from '../../../../test/mockApi';
 import { generateKeyPair } from '../../../crypto/keyPair';
 import { decryptTransfer } from '../../../crypto/transferCipher';
-import { listPostedBodies } from '../testing/mockKeyServer';
-import { expectText, renderBackupScreen } from '../testing/renderGate';
+import { listPostedBodies } from '../../../../test/encryption/mockKeyServer';
+import {
+  expectText,
+  renderBackupScreen,
+} from '../../../../test/encryption/renderGate';
 import { formatTransferCode } from '../utils/transferCode';
 
 const ephemeralKeyPair = generateKeyPair();

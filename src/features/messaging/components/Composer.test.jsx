@@ -17,7 +17,7 @@ import {
   renderThread,
   sendText,
   typeText,
-} from '../testing/renderThread';
+} from '../../../../test/messaging/renderThread';
 import { MAX_MESSAGE_LENGTH } from './Composer';
 
 jest.mock('../../triage', () => ({

@@ -14,7 +14,10 @@ import {
   mockMessages,
 } from '../../../../test/messagingFixtures';
 import { mockApi } from '../../../../test/mockApi';
-import { pressWhenEnabled, renderThread } from '../testing/renderThread';
+import {
+  pressWhenEnabled,
+  renderThread,
+} from '../../../../test/messaging/renderThread';
 
 const READ_RECEIPT = [
   'message.read',

@@ -1,7 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { listIssueDrafts } from '../api/issueDraftStorage';
-import { createDraft, renderWithDrafts } from '../testing/renderWithDrafts';
+import {
+  createDraft,
+  renderWithDrafts,
+} from '../../../../test/triage/renderWithDrafts';
 import { IssueDraftsScreen } from './IssueDraftsScreen';
 
 async function openOnlyDraft() {

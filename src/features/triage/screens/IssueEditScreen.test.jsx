@@ -1,7 +1,10 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { listIssueDrafts } from '../api/issueDraftStorage';
-import { createDraft, renderWithDrafts } from '../testing/renderWithDrafts';
+import {
+  createDraft,
+  renderWithDrafts,
+} from '../../../../test/triage/renderWithDrafts';
 import { IssueResultScreen } from './IssueResultScreen';
 
 const NEW_TEXT = 'My employer has not paid my overtime';

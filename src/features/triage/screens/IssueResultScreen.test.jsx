@@ -2,7 +2,10 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { listIssueDrafts } from '../api/issueDraftStorage';
-import { createDraft, renderWithDrafts } from '../testing/renderWithDrafts';
+import {
+  createDraft,
+  renderWithDrafts,
+} from '../../../../test/triage/renderWithDrafts';
 import { IssueResultScreen } from './IssueResultScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));

@@ -1,9 +1,9 @@
-import { createFakePlatform } from '../../../../test/platform';
-import { renderScreen } from '../../../../test/renderScreen';
-import { CLIENT_ID } from '../../../../test/userFixtures';
-import { createEncryptedStorage } from '../../../storage/encryptedStorage';
-import { saveIssueDraft } from '../api/issueDraftStorage';
-import { triageScreens } from '../index';
+import { createFakePlatform } from '../platform';
+import { renderScreen } from '../renderScreen';
+import { CLIENT_ID } from '../userFixtures';
+import { createEncryptedStorage } from '../../src/storage/encryptedStorage';
+import { saveIssueDraft } from '../../src/features/triage/api/issueDraftStorage';
+import { triageScreens } from '../../src/features/triage/index';
 
 export function createDraft(overrides) {
   return {

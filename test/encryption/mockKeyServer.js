@@ -1,5 +1,5 @@
-import { createPendingCode } from '../../../../test/authFixtures';
-import { createErrorBody, mockApi } from '../../../../test/mockApi';
+import { createPendingCode } from '../authFixtures';
+import { createErrorBody, mockApi } from '../mockApi';
 
 export const CONFIRMATION_CODE = '123456';
 export const BACKUP_CREATED_AT = '2027-01-05T09:00:00Z';

@@ -1,17 +1,17 @@
-import { CONSULTATION_PATH } from '../../../../test/consultationFixtures';
+import { CONSULTATION_PATH } from '../consultationFixtures';
 import {
   CLIENT_KEY,
   clientKeyring,
   LAWYER_KEY,
   lawyerKeyring,
-} from '../../../../test/encryptionFixtures';
-import { FakeCallTransport } from '../../../../test/FakeCallTransport';
-import { createFakeSocket } from '../../../../test/fakeSocket';
-import { mockApi } from '../../../../test/mockApi';
-import { createFakePlatform } from '../../../../test/platform';
-import { CLIENT_ID, LAWYER_ID } from '../../../../test/userFixtures';
-import { CodedError } from '../../../api/errors';
-import { createCallSession } from '../session/callSession';
+} from '../encryptionFixtures';
+import { FakeCallTransport } from '../FakeCallTransport';
+import { createFakeSocket } from '../fakeSocket';
+import { mockApi } from '../mockApi';
+import { createFakePlatform } from '../platform';
+import { CLIENT_ID, LAWYER_ID } from '../userFixtures';
+import { CodedError } from '../../src/api/errors';
+import { createCallSession } from '../../src/features/calls/session/callSession';
 import { createCallConsultation } from './callFixtures';
 
 export const CALL_JOINS_PATH = `${CONSULTATION_PATH}/call-joins`;

@@ -1,16 +1,9 @@
-import { EncryptionWrapper } from '../../../../test/encryptionFixtures';
-import {
-  CONSULTATION_ID,
-  CONSULTATION_PATH,
-} from '../../../../test/consultationFixtures';
-import { mockApi } from '../../../../test/mockApi';
-import { renderScreen } from '../../../../test/renderScreen';
-import {
-  CLIENT_ID,
-  createUser,
-  LAWYER_ID,
-} from '../../../../test/userFixtures';
-import { CallProvider } from '../components/CallProvider';
+import { EncryptionWrapper } from '../encryptionFixtures';
+import { CONSULTATION_ID, CONSULTATION_PATH } from '../consultationFixtures';
+import { mockApi } from '../mockApi';
+import { renderScreen } from '../renderScreen';
+import { CLIENT_ID, createUser, LAWYER_ID } from '../userFixtures';
+import { CallProvider } from '../../src/features/calls/components/CallProvider';
 import { createCallConsultation } from './callFixtures';
 import {
   createFakeCallServer,

@@ -1,13 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '../../../../test/authFixtures';
-import { clientKeyring } from '../../../../test/encryptionFixtures';
-import { createFakePlatform } from '../../../../test/platform';
-import { renderScreen } from '../../../../test/renderScreen';
-import { CLIENT_ID } from '../../../../test/userFixtures';
-import { Button, Text } from '../../../components';
-import { EncryptionGate, encryptionScreens } from '../index';
-import { createKeyPairStore } from '../utils/keyPairStore';
+import { fillField, pressButton } from '../authFixtures';
+import { clientKeyring } from '../encryptionFixtures';
+import { createFakePlatform } from '../platform';
+import { renderScreen } from '../renderScreen';
+import { CLIENT_ID } from '../userFixtures';
+import { Button, Text } from '../../src/components';
+import {
+  EncryptionGate,
+  encryptionScreens,
+} from '../../src/features/encryption/index';
+import { createKeyPairStore } from '../../src/features/encryption/utils/keyPairStore';
 import { CONFIRMATION_CODE, mockKeyServer } from './mockKeyServer';
 
 export const UNLOCKED_TEXT = 'Unlocked app';

@@ -4,9 +4,9 @@ import {
   createConsultationWithKeys,
   MessagingWrapper,
   mockMessages,
-} from '../../../../test/messagingFixtures';
-import { renderScreen } from '../../../../test/renderScreen';
-import { MessageThread } from '../components/MessageThread';
+} from '../messagingFixtures';
+import { renderScreen } from '../renderScreen';
+import { MessageThread } from '../../src/features/messaging/components/MessageThread';
 
 /** Renders the client's thread. With `messages` null, the request for them fails. */
 export async function renderThread({

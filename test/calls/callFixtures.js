@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { createConsultation } from '../../../../test/consultationFixtures';
-import { CLIENT_KEY, LAWYER_KEY } from '../../../../test/encryptionFixtures';
+import { createConsultation } from '../consultationFixtures';
+import { CLIENT_KEY, LAWYER_KEY } from '../encryptionFixtures';
 
 /** Returns a consultation that both participants, who have keys, can join now. */
 export function createCallConsultation({

@@ -1,7 +1,7 @@
 import { base64 } from '@scure/base';
 
-import vectors from '../../../docs/encryption-vectors.json';
-import { createKeyring } from '../keyring';
+import vectors from '../../docs/encryption-vectors.json';
+import { createKeyring } from '../../src/crypto/keyring';
 
 export { vectors };
 export const { consultationId } = vectors;

@@ -1,7 +1,7 @@
-import { encryptBackup } from '../../../crypto/backupCipher';
-import { generateUuid } from '../../../crypto/random';
-import { encodeRecoveryCode } from '../../../crypto/recoveryCode';
-import { createPasskeySecret } from '../utils/passkeySecret';
+import { encryptBackup } from '../../src/crypto/backupCipher';
+import { generateUuid } from '../../src/crypto/random';
+import { encodeRecoveryCode } from '../../src/crypto/recoveryCode';
+import { createPasskeySecret } from '../../src/features/encryption/utils/passkeySecret';
 import { BACKUP_CREATED_AT } from './mockKeyServer';
 
 const RECOVERY_SECRET = new Uint8Array(32).fill(0x7f);
