@@ -10,7 +10,7 @@ import { AppProviders } from './providers/AppProviders';
 import { createAppStore } from './store';
 import { restorePreferences } from './store/preferencesSlice';
 import {
-  endSession,
+  expireSession,
   restoreSession,
   selectSession,
 } from './store/sessionSlice';
@@ -31,12 +31,14 @@ export function createApp({ platform, apiUrl }) {
   configureApiClient({
     baseUrl: apiUrl,
     getToken: () => selectSession(store.getState()).token,
-    onUnauthorized: () => store.dispatch(endSession({ hasExpired: true })),
+    onUnauthorized: token => store.dispatch(expireSession(token)),
   });
   const startup = Promise.allSettled([
     loadFonts(fontAssets),
     store.dispatch(restorePreferences()),
     store.dispatch(restoreSession()),
+    // Files are left when the app is terminated while a document is open.
+    platform.files.removeTemporaryFiles(),
   ]);
 
   return function App() {

@@ -4,6 +4,7 @@ import { i18n } from '../i18n';
 import { synchronizeServerClock } from './serverClock';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+const BEARER_PREFIX = 'Bearer ';
 
 export const apiClient = createAxios({ timeout: REQUEST_TIMEOUT_MS });
 
@@ -13,16 +14,15 @@ export const apiClient = createAxios({ timeout: REQUEST_TIMEOUT_MS });
  * @param {object} options
  * @param {string} options.baseUrl
  * @param {() => string | null} options.getToken
- * @param {() => void} options.onUnauthorized Called when the server rejects the current token.
+ * @param {(token: string) => void} options.onUnauthorized Called with a token that the server rejected.
  */
 export function configureApiClient({ baseUrl, getToken, onUnauthorized }) {
-  const getAuthorization = () => getToken() && `Bearer ${getToken()}`;
-
   apiClient.defaults.baseURL = baseUrl;
 
   apiClient.interceptors.request.use(request => {
+    const token = getToken();
     request.headers.set('Accept-Language', i18n.language);
-    request.headers.set('Authorization', getAuthorization());
+    request.headers.set('Authorization', token && BEARER_PREFIX + token);
     return request;
   });
 
@@ -35,13 +35,9 @@ export function configureApiClient({ baseUrl, getToken, onUnauthorized }) {
       return response;
     },
     error => {
-      // A late response to a request of an earlier session must not end this one.
-      const isCurrentTokenRejected =
-        error.response?.status === 401 &&
-        getToken() &&
-        error.config.headers.Authorization === getAuthorization();
-      if (isCurrentTokenRejected) {
-        onUnauthorized();
+      const authorization = error.config?.headers.Authorization;
+      if (error.response?.status === 401 && authorization) {
+        onUnauthorized(authorization.slice(BEARER_PREFIX.length));
       }
       throw error;
     },

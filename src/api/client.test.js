@@ -25,15 +25,15 @@ describe('apiClient', () => {
     expect(mockApi.history[0].headers.Authorization).toBe('Bearer first-token');
   });
 
-  it('ends the session on a 401', async () => {
+  it('reports the token that a 401 rejects', async () => {
     mockApi.onGet('/me').reply(401);
 
     await expect(apiClient.get('/me')).rejects.toThrow();
 
-    expect(onUnauthorized).toHaveBeenCalledTimes(1);
+    expect(onUnauthorized.mock.calls).toEqual([['first-token']]);
   });
 
-  it('ignores a 401 for the token of an earlier session', async () => {
+  it('does not report the token of a later session for a late 401', async () => {
     mockApi.onGet('/me').reply(() => {
       token = 'second-token';
       return [401];
@@ -41,7 +41,7 @@ describe('apiClient', () => {
 
     await expect(apiClient.get('/me')).rejects.toThrow();
 
-    expect(onUnauthorized).not.toHaveBeenCalled();
+    expect(onUnauthorized).not.toHaveBeenCalledWith('second-token');
   });
 
   it("follows the server's clock", async () => {

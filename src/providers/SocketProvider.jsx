@@ -6,7 +6,7 @@ import { resolveApiUrl } from '../api/client';
 import { createSocket } from '../api/socket';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { SocketContext } from '../hooks/useSocket';
-import { endSession } from '../store/sessionSlice';
+import { expireSession } from '../store/sessionSlice';
 
 /** Keeps the socket open while the device is online. */
 export function SocketProvider({ token, children }) {
@@ -17,7 +17,7 @@ export function SocketProvider({ token, children }) {
     createSocket({
       url: resolveApiUrl('/socket').replace(/^http/, 'ws'),
       token,
-      onUnauthorized: () => dispatch(endSession({ hasExpired: true })),
+      onUnauthorized: () => dispatch(expireSession(token)),
     }),
   );
 

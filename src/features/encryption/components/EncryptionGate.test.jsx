@@ -5,7 +5,7 @@ import { CLIENT_KEY, OTHER_KEY } from '../../../../test/encryptionFixtures';
 import { mockApi } from '../../../../test/mockApi';
 import { createFakePlatform } from '../../../../test/platform';
 import { createPersistOptions } from '../../../api/queryPersistence';
-import { endSession } from '../../../store/sessionSlice';
+import { expireSession } from '../../../store/sessionSlice';
 import {
   expectText,
   launchApp,
@@ -61,7 +61,7 @@ it('opens Restore when another device resets the key', async () => {
 it('keeps the private key when the session expires', async () => {
   const { platform, store, unmount } = await renderGate();
   await expectText(UNLOCKED_TEXT);
-  await act(() => store.dispatch(endSession({ hasExpired: true })));
+  await act(() => store.dispatch(expireSession('test-token')));
   await unmount();
 
   await launchApp({ platform });
