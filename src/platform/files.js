@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { generateUuid } from '../crypto/random';
 
+export const SHARED_FILE_LIFETIME_MS = 5 * 60_000;
 const TEMPORARY_DIRECTORY_NAME = 'temporary-files';
 // expo-file-system leaves these unescaped, and java.net.URI rejects them.
 const INVALID_URI_CHARACTERS = /[[\]^|]/g;
@@ -30,7 +31,7 @@ async function createTemporaryFile({ name, bytes }) {
 export const files = {
   createTemporaryFile,
 
-  removeTemporaryFiles() {
+  async removeTemporaryFiles() {
     removeIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME));
   },
 
@@ -54,12 +55,14 @@ export const files = {
     return { part: { uri, name, type: 'application/octet-stream' }, remove };
   },
 
-  /** Opens the share sheet. On Android the file stays until `removeTemporaryFiles`. */
+  /** Opens the share sheet. The file is removed when it closes, on Android `SHARED_FILE_LIFETIME_MS` later. */
   async shareFile({ name, mimeType, bytes }) {
     const { uri, remove } = await createTemporaryFile({ name, bytes });
     if (Platform.OS === 'android') {
       // The receiving app can read the file after the sheet has closed.
-      await shareAsync(uri, { mimeType });
+      await shareAsync(uri, { mimeType }).finally(() =>
+        setTimeout(remove, SHARED_FILE_LIFETIME_MS),
+      );
     } else {
       // With `mimeType`, iOS would keep a second link to the file, named like "a.jpg.jpeg".
       await shareAsync(uri).finally(remove);

@@ -1,7 +1,7 @@
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { files } from './files';
+import { files, SHARED_FILE_LIFETIME_MS } from './files';
 
 const mockBytesByUri = new Map();
 
@@ -47,9 +47,20 @@ describe('files', () => {
     mockBytesByUri.set('file:///cache/image', FILE.bytes);
     await files.createTemporaryFile(FILE);
 
-    files.removeTemporaryFiles();
+    await files.removeTemporaryFiles();
 
     expect([...mockBytesByUri.keys()]).toEqual(['file:///cache/image']);
+  });
+
+  it('rejects instead of throwing when the removal fails', async () => {
+    await files.createTemporaryFile(FILE);
+    jest.spyOn(mockBytesByUri, 'delete').mockImplementation(() => {
+      throw new Error('Removal failed');
+    });
+
+    await expect(files.removeTemporaryFiles()).rejects.toThrow(
+      'Removal failed',
+    );
   });
 
   it("deletes a picker's copy after reading it", async () => {
@@ -78,6 +89,7 @@ describe('files', () => {
 
   describe('shareFile on Android', () => {
     beforeEach(() => {
+      jest.useFakeTimers();
       jest.replaceProperty(Platform, 'OS', 'android');
     });
 
@@ -94,6 +106,14 @@ describe('files', () => {
       await files.shareFile(FILE);
 
       expect(mockBytesByUri.size).toBe(1);
+    });
+
+    it('removes the file after its lifetime', async () => {
+      await files.shareFile(FILE);
+
+      jest.advanceTimersByTime(SHARED_FILE_LIFETIME_MS);
+
+      expect(mockBytesByUri.size).toBe(0);
     });
   });
 

@@ -13,7 +13,7 @@ export function createFakeFiles() {
   return {
     temporaryFiles,
     createTemporaryFile,
-    removeTemporaryFiles: jest.fn(() => temporaryFiles.clear()),
+    removeTemporaryFiles: jest.fn(async () => temporaryFiles.clear()),
     consumePickedFile: async blob => new Uint8Array(await blob.arrayBuffer()),
     async createUploadPart(bytes) {
       const { remove } = await createTemporaryFile({ name: 'content', bytes });

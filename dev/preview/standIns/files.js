@@ -6,7 +6,7 @@ async function createTemporaryFile({ mimeType, bytes }) {
 export const files = {
   createTemporaryFile,
   // Object URLs end with the page.
-  removeTemporaryFiles() {},
+  async removeTemporaryFiles() {},
   consumePickedFile: async file => new Uint8Array(await file.arrayBuffer()),
   createUploadPart: async bytes => ({ part: new Blob([bytes]), remove() {} }),
 

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { encryptDocument } from '../../../crypto/documentCipher';
 import { usePlatform } from '../../../hooks/usePlatform';
@@ -62,11 +62,6 @@ export function UploadProvider({ onUploaded, children }) {
       });
     }
   });
-
-  // Files are left when the app is terminated while a document is open.
-  useEffect(() => {
-    files.removeTemporaryFiles();
-  }, [files]);
 
   return (
     <UploadStoreContext value={uploadStore}>{children}</UploadStoreContext>
