@@ -1,3 +1,4 @@
+import { appearance } from './appearance';
 import { appLock } from './appLock';
 import { calendar } from './calendar';
 import { callAudio } from './callAudio';
@@ -18,6 +19,7 @@ import { WebView } from './WebView';
 
 /** Adapters for the modules that exist only on a phone. */
 export const nativePlatform = {
+  appearance,
   appLock,
   calendar,
   callAudio,

@@ -1,3 +1,4 @@
+import { createFakeAppearance } from './appearance';
 import { createFakeAppLock } from './appLock';
 import { createFakeCalendar } from './calendar';
 import { createFakeCallAudio } from './callAudio';
@@ -18,6 +19,7 @@ import { createFakeWebView } from './WebView';
 /** Creates fresh in-memory fakes of the adapters in src/platform. */
 export function createFakePlatform() {
   return {
+    appearance: createFakeAppearance(),
     appLock: createFakeAppLock(),
     calendar: createFakeCalendar(),
     callAudio: createFakeCallAudio(),

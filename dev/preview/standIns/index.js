@@ -1,3 +1,4 @@
+import { appearance } from './appearance';
 import { appLock } from './appLock';
 import { calendar } from './calendar';
 import { callAudio } from './callAudio';
@@ -18,6 +19,7 @@ import { WebView } from './WebView';
 
 /** Browser stand-ins for the adapters in src/platform. */
 export const previewPlatform = {
+  appearance,
   appLock,
   calendar,
   callAudio,

@@ -33,6 +33,15 @@ it('changes the theme', async () => {
   expect(store.getState().preferences.themeMode).toBe('dark');
 });
 
+it('applies the chosen theme to native dialogs', async () => {
+  const { platform } = await renderScreen(SettingsScreen);
+  await pressButton(/Theme/);
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  expect(platform.appearance.setThemeMode).toHaveBeenLastCalledWith('dark');
+});
+
 it('shows a lawyer the name of the profile', async () => {
   mockApi
     .onGet('/me/lawyer-profile')

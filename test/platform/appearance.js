@@ -1,0 +1,3 @@
+export function createFakeAppearance() {
+  return { setThemeMode: jest.fn() };
+}
