@@ -5,6 +5,7 @@ import { CLIENT_ID, LAWYER_ID } from './userFixtures';
 
 export const CONSULTATION_ID = '33333333-3333-4333-8333-333333333333';
 export const CONSULTATION_PATH = `/consultations/${CONSULTATION_ID}`;
+export const CONSULTATION_PAGE_SIZE = 20;
 const PAYMENT_ID = '44444444-4444-4444-8444-444444444444';
 const CREATED_AT = '2027-02-01T06:41:00Z';
 const FEE_KURUS = 150_000;
@@ -118,17 +119,30 @@ export function createConsultation({
   };
 }
 
+/** Returns `count` consultations that differ only in their ids. */
+export function createConsultations(count, fields) {
+  return Array.from({ length: count }, (_, index) =>
+    createConsultation({ ...fields, id: `consultation-${index}` }),
+  );
+}
+
 /** Answers `GET /consultations/{id}` with `createConsultation(fields)`. */
 export function mockConsultation(fields) {
   mockApi.onGet(CONSULTATION_PATH).reply(200, createConsultation(fields));
 }
 
-/** Answers `GET /consultations` with one page per group. A group that is not given is empty. */
+/** Answers `GET /consultations` with the pages of each group. A group that is not given is empty. */
 export function mockConsultationLists(consultationsByGroup) {
-  mockApi
-    .onGet('/consultations')
-    .reply(({ params }) => [
+  mockApi.onGet('/consultations').reply(({ params: { group, cursor } }) => {
+    const consultations = consultationsByGroup[group] ?? [];
+    const startIndex = Number(cursor ?? 0);
+    const endIndex = startIndex + CONSULTATION_PAGE_SIZE;
+    return [
       200,
-      { results: consultationsByGroup[params.group] ?? [], nextCursor: null },
-    ]);
+      {
+        results: consultations.slice(startIndex, endIndex),
+        nextCursor: endIndex < consultations.length ? String(endIndex) : null,
+      },
+    ];
+  });
 }

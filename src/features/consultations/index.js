@@ -17,6 +17,7 @@ export {
   useRescheduleConsultation,
 } from './hooks/consultationMutations';
 export { useConsultationQuery } from './hooks/useConsultationQuery';
+export { useConsultationRows } from './hooks/useConsultationRows';
 export { useConsultationsQuery } from './hooks/useConsultationsQuery';
 export { useCounterpart } from './hooks/useCounterpart';
 export { useStoreConsultation } from './hooks/useStoreConsultation';

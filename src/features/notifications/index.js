@@ -6,6 +6,7 @@ export {
   useCancelLocalReminders,
   useLocalReminders,
 } from './hooks/useLocalReminders';
+export { MAX_SCHEDULED_REMINDER_COUNT } from './utils/buildReminders';
 
 export const notificationsScreens = {
   Notifications: NotificationsScreen,

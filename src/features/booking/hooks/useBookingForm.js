@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 
 import { CONSULTATION_TYPES } from '../../../config/consultationTypes';
 import {
-  useConsultationsQuery,
+  useConsultationRows,
   useCreateConsultation,
 } from '../../consultations';
 import { getLawyerQueryKey, useSlotsQuery } from '../../lawyerDirectory';
@@ -29,7 +29,7 @@ export function useBookingForm({ lawyer, initialArea, initialType }) {
   const [area, setArea] = useOption(lawyer.areas, initialArea);
 
   const slotsQuery = useSlotsQuery(lawyer.id);
-  const hold = useConsultationsQuery({ group: 'upcoming' }).data?.find(
+  const hold = useConsultationRows({ group: 'upcoming' })?.find(
     ({ status }) => status === 'payment_pending',
   );
   const holdWithLawyer = hold?.lawyerId === lawyer.id ? hold : undefined;

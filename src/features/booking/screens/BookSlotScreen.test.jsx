@@ -3,7 +3,9 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import {
   CONSULTATION_ID,
+  CONSULTATION_PAGE_SIZE,
   createConsultation,
+  createConsultations,
   mockConsultationLists,
 } from '../../../../test/consultationFixtures';
 import { createErrorBody, mockApi } from '../../../../test/mockApi';
@@ -155,6 +157,16 @@ it('returns to an existing hold without creating another', async () => {
     { name: 'Payment', params: { consultationId: CONSULTATION_ID } },
   ]);
   expect(listRequestBodies()).toEqual([]);
+});
+
+it('names a hold that is not on the first page of upcoming consultations', async () => {
+  mockConsultationLists({
+    upcoming: [...createConsultations(CONSULTATION_PAGE_SIZE), hold],
+  });
+
+  await renderBookSlot();
+
+  expect(await screen.findByText(/is held for you/)).toBeOnTheScreen();
 });
 
 it('offers other lawyers when no slot is open', async () => {

@@ -1,7 +1,7 @@
 import { getServerNow } from '../../../api/serverClock';
 
 /** iOS keeps at most this many scheduled notifications per app. */
-export const MAX_SCHEDULED_COUNT = 64;
+export const MAX_SCHEDULED_REMINDER_COUNT = 64;
 
 /**
  * Returns the local notifications for the future reminders of `consultations`, earliest first.
@@ -25,5 +25,5 @@ export function buildReminders(consultations, t) {
     )
     .filter(({ date }) => date > deviceNow)
     .sort((first, second) => first.date - second.date)
-    .slice(0, MAX_SCHEDULED_COUNT);
+    .slice(0, MAX_SCHEDULED_REMINDER_COUNT);
 }

@@ -1,5 +1,5 @@
 import { synchronizeServerClock } from '../../../api/serverClock';
-import { buildReminders, MAX_SCHEDULED_COUNT } from './buildReminders';
+import { buildReminders, MAX_SCHEDULED_REMINDER_COUNT } from './buildReminders';
 
 const NOW = Date.parse('2027-02-01T07:00:00Z');
 const MINUTE_MS = 60_000;
@@ -39,8 +39,8 @@ it('keeps the earliest reminders when there are too many', () => {
 
   const reminders = buildReminders(consultations, translate);
 
-  expect(reminders).toHaveLength(MAX_SCHEDULED_COUNT);
+  expect(reminders).toHaveLength(MAX_SCHEDULED_REMINDER_COUNT);
   expect(reminders.at(-1).date).toEqual(
-    new Date(NOW + MAX_SCHEDULED_COUNT * MINUTE_MS),
+    new Date(NOW + MAX_SCHEDULED_REMINDER_COUNT * MINUTE_MS),
   );
 });
