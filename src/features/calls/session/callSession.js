@@ -92,7 +92,11 @@ export function createCallSession({
     );
   }
 
-  async function startConnection(join, keys) {
+  async function startConnection(keys, signal) {
+    const join = await createCallJoin(consultation.id, { id: generateUuid() });
+    if (signal.aborted) {
+      return;
+    }
     connection = createCallConnection({
       socket,
       consultationId: consultation.id,
@@ -112,7 +116,10 @@ export function createCallSession({
       // The usual cause is that a participant has replaced their key.
       onDecryptionError: onConsultationStale,
     });
-    await callAudio.startSession({
+  }
+
+  function startAudioSession() {
+    return callAudio.startSession({
       isVideo,
       notification: {
         title: i18n.t('calls:notification.title'),
@@ -131,7 +138,7 @@ export function createCallSession({
     setState({ status: 'connecting', endReason: null, isSpeakerOn: isVideo });
 
     try {
-      await openDevices();
+      await localMedia.openMicrophone();
       if (signal.aborted) {
         return;
       }
@@ -139,11 +146,10 @@ export function createCallSession({
         leaveCall('lobby');
         return;
       }
-      const join = await createCallJoin(consultation.id, {
-        id: generateUuid(),
-      });
+      // The camera is slow to open, and its track can be attached at any time.
+      await Promise.all([startConnection(keys, signal), openDevices()]);
       if (!signal.aborted) {
-        await startConnection(join, keys);
+        await startAudioSession();
       }
     } catch (error) {
       if (!signal.aborted) {

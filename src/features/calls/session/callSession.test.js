@@ -33,6 +33,44 @@ describe('joining', () => {
     expect(mockApi.history.post).toEqual([]);
   });
 
+  describe('while the camera opens', () => {
+    let grantCameraPermission;
+    let lawyer;
+
+    beforeEach(async () => {
+      const cameraPermission = new Promise(resolve => {
+        grantCameraPermission = () => resolve(true);
+      });
+      client.platform.webrtc.requestPermission.mockImplementation(
+        async name => name === 'microphone' || cameraPermission,
+      );
+      lawyer = server.createDevice('lawyer');
+      client.joinCall();
+      await lawyer.joinCall();
+      await flushPromises();
+    });
+
+    it('connects to the peer', () => {
+      expect(client.session.getState().status).toBe('connected');
+    });
+
+    it('sends the video once it is open', async () => {
+      grantCameraPermission();
+      await flushPromises();
+
+      expect(client.transports[0].localStreams.video).not.toBeNull();
+    });
+
+    it('leaves no device or audio session open after a hang-up', async () => {
+      client.session.hangUp();
+      grantCameraPermission();
+      await flushPromises();
+
+      expect(client.platform.webrtc.openStreams.size).toBe(0);
+      expect(client.platform.callAudio.startSession).not.toHaveBeenCalled();
+    });
+  });
+
   it('releases the devices when the request fails', async () => {
     mockApi.onPost(CALL_JOINS_PATH).networkError();
 

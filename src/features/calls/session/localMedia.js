@@ -61,17 +61,22 @@ export function createLocalMedia({ webrtc, isVideo }) {
     }
   }
 
+  async function openMicrophone() {
+    appStateSubscription ??= AppState.addEventListener(
+      'change',
+      handleAppStateChange,
+    );
+    await microphoneDevice.open({ audio: true });
+  }
+
   return {
     getState,
     subscribe,
+    openMicrophone,
 
     /** Asks for the microphone and then, for video, the camera. */
     async open() {
-      appStateSubscription ??= AppState.addEventListener(
-        'change',
-        handleAppStateChange,
-      );
-      await microphoneDevice.open({ audio: true });
+      await openMicrophone();
       await updateCamera();
     },
 
