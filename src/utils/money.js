@@ -1,5 +1,4 @@
-const KURUS_PER_LIRA = 100;
-const DECIMAL_SEPARATORS = { tr: ',', en: '.' };
+import { KURUS_PER_LIRA, NUMBER_SYMBOLS } from './numberFormat';
 
 const CURRENCY_PATTERN = /^(?:₺|tl|try)|(?:₺|tl\.?|try|l[iİ]ra)$/gi;
 // Captures the lira digits, their group separator if any, the decimal separator and the kuruş digits.
@@ -14,7 +13,9 @@ function removeCurrency(text) {
 /** True for text such as "1,500" in Turkish, which reads as both 1.5 and 1500. */
 export function isAmountAmbiguous(text, language) {
   const match = SINGLE_GROUP_PATTERN.exec(removeCurrency(text));
-  return match !== null && match[1] === DECIMAL_SEPARATORS[language];
+  return (
+    match !== null && match[1] === NUMBER_SYMBOLS[language].decimalSeparator
+  );
 }
 
 /**
@@ -44,5 +45,5 @@ export function formatAmountInput(amountKurus, language) {
   }
   return (amountKurus / KURUS_PER_LIRA)
     .toFixed(amountKurus % KURUS_PER_LIRA === 0 ? 0 : 2)
-    .replace('.', DECIMAL_SEPARATORS[language]);
+    .replace('.', NUMBER_SYMBOLS[language].decimalSeparator);
 }

@@ -1,8 +1,8 @@
-const NUMBER_SYMBOLS = {
+export const NUMBER_SYMBOLS = {
   en: { groupSeparator: ',', decimalSeparator: '.', currency: 'TRY' },
   tr: { groupSeparator: '.', decimalSeparator: ',', currency: 'TL' },
 };
-const KURUS_PER_LIRA = 100;
+export const KURUS_PER_LIRA = 100;
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;

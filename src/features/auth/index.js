@@ -21,6 +21,7 @@ export { useApiForm } from './hooks/useApiForm';
 export { ResetPasswordScreen };
 export { formatContact } from './utils/contact';
 export {
+  CODE_LENGTH,
   contactFormSchema,
   currentPasswordSchema,
   fullNameFormSchema,

@@ -6,13 +6,13 @@ import { getContactErrorCode } from './contact';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
-const CODE_LENGTH = 6;
 const MAX_FULL_NAME_LENGTH = 100;
 const TWO_WORDS_PATTERN = /\S\s+\S/;
 
+export const CODE_LENGTH = 6;
 export const UNDER_AGE_ERROR_KEY = 'auth:apiErrors.under_age';
 
-export const emailOrPhoneSchema = z
+const emailOrPhoneSchema = z
   .string()
   .trim()
   .min(1, 'auth:validation.contactRequired')

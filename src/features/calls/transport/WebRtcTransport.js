@@ -1,3 +1,5 @@
+import { createTaskQueue } from '../../../utils/createTaskQueue';
+
 // A brief loss of packets ends without an ICE restart.
 export const ICE_RESTART_DELAY_MS = 2000;
 export const ICE_RESTART_INTERVAL_MS = 10_000;
@@ -19,7 +21,7 @@ export class WebRtcTransport {
   #remoteVideo = null;
   #local = { round: 0, description: null, candidates: [] };
   #remote = { round: 0, candidateCount: 0 };
-  #operationQueue = Promise.resolve();
+  #enqueueTask = createTaskQueue();
   #restartTimer;
   #isClosed = false;
 
@@ -73,9 +75,11 @@ export class WebRtcTransport {
   }
 
   #enqueueOperation(operation) {
-    this.#operationQueue = this.#operationQueue
-      .then(() => (this.#isClosed ? undefined : operation()))
-      .catch(error => this.#reportError(error));
+    this.#enqueueTask(async () => {
+      if (!this.#isClosed) {
+        await operation();
+      }
+    }).catch(error => this.#reportError(error));
   }
 
   #reportError(error) {

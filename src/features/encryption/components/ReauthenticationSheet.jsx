@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, Text } from '../../../components';
-import { ConfirmationCodeField, requestReauthenticationCode } from '../../auth';
-
-const CODE_LENGTH = 6;
+import {
+  CODE_LENGTH,
+  ConfirmationCodeField,
+  requestReauthenticationCode,
+} from '../../auth';
 
 /**
  * Confirms an action that a password alone must not authorize. It names the

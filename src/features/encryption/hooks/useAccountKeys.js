@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { fetchAccountKeys } from '../api/encryptionApi';
 
-export const ACCOUNT_KEYS_QUERY_KEY = ['accountKeys'];
+const ACCOUNT_KEYS_QUERY_KEY = ['accountKeys'];
 
 /** The account's public keys and encrypted backups. A verifier has none. */
 export function useAccountKeysQuery() {

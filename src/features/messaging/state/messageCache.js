@@ -2,7 +2,7 @@ import { encodeUtf8 } from '../../../crypto/utf8';
 import { mergeMessages } from '../utils/sequences';
 
 // Android's AsyncStorage holds 2 MB per value and 6 MB in total, and base64 adds a third.
-export const MAX_CACHE_SIZE_BYTES = 2_000_000;
+const MAX_CACHE_SIZE_BYTES = 2_000_000;
 const MESSAGES_PER_CHUNK = 25;
 const CHUNKS_PER_PAGE = 3;
 const INDEX_KEY = 'messageCache/index';
