@@ -4,6 +4,8 @@ import { CodedError } from './errors';
 
 export const HEARTBEAT_INTERVAL_MS = 20_000;
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+// partysocket's default of 4 seconds is too short for TLS on a weak mobile network.
+export const CONNECTION_TIMEOUT_MS = 15_000;
 const RECONNECT_MIN_DELAY_MS = 500;
 const RECONNECT_MAX_DELAY_MS = 10_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
@@ -22,6 +24,7 @@ export function createSocket({ url, token, onUnauthorized }) {
   const connection = new ReconnectingWebSocket(url, null, {
     startClosed: true,
     maxEnqueuedMessages: 0,
+    connectionTimeout: CONNECTION_TIMEOUT_MS,
     // The jitter spreads the reconnections that follow a server restart.
     minReconnectionDelay: RECONNECT_MIN_DELAY_MS * (1 + Math.random()),
     maxReconnectionDelay: RECONNECT_MAX_DELAY_MS,

@@ -1,5 +1,6 @@
 import {
   ACKNOWLEDGEMENT_TIMEOUT_MS,
+  CONNECTION_TIMEOUT_MS,
   createSocket,
   HEARTBEAT_INTERVAL_MS,
 } from './socket';
@@ -43,7 +44,7 @@ class FakeWebSocket extends EventTarget {
   }
 }
 
-async function connectSocket() {
+async function connectSocket({ handshakeDurationMs = 0 } = {}) {
   const onUnauthorized = jest.fn();
   const socket = createSocket({
     url: 'wss://terazi.test/socket',
@@ -51,7 +52,7 @@ async function connectSocket() {
     onUnauthorized,
   });
   socket.reconnect();
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(handshakeDurationMs);
   const [connection] = connections;
   connection.open();
   connection.receiveFrame({ type: 'auth.ok' });
@@ -145,6 +146,14 @@ describe('socket', () => {
     expect(
       connection.sentFrames.filter(frame => frame.type === 'presence'),
     ).toHaveLength(3);
+  });
+
+  it('waits for a slow handshake', async () => {
+    const { socket } = await connectSocket({
+      handshakeDurationMs: CONNECTION_TIMEOUT_MS - 1,
+    });
+
+    expect(socket.isConnected()).toBe(true);
   });
 
   it('reconnects after the connection drops', async () => {
