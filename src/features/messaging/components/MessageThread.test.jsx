@@ -10,6 +10,7 @@ import {
 import {
   createMessage,
   createMessages,
+  MessagingWrapper,
   mockDocument,
   mockMessages,
 } from '../../../../test/messagingFixtures';
@@ -18,6 +19,7 @@ import {
   pressWhenEnabled,
   renderThread,
 } from '../../../../test/messaging/renderThread';
+import { AppLockContext } from '../../../hooks/useAppLockState';
 
 const READ_RECEIPT = [
   'message.read',
@@ -98,6 +100,21 @@ describe('MessageThread', () => {
     await waitFor(() =>
       expect(socket.request).toHaveBeenCalledWith(...READ_RECEIPT),
     );
+  });
+
+  it('sends no read receipt while the app is locked', async () => {
+    const { socket } = await renderThread({
+      messages: await createMessages(1),
+      wrapper: ({ children }) => (
+        <AppLockContext value={{ isLocked: true }}>
+          <MessagingWrapper>{children}</MessagingWrapper>
+        </AppLockContext>
+      ),
+    });
+
+    await screen.findByText('Message 1');
+
+    expect(socket.request).not.toHaveBeenCalledWith(...READ_RECEIPT);
   });
 
   it('fetches missed messages when the app enters the foreground', async () => {

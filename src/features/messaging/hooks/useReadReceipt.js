@@ -2,21 +2,23 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useAppLockState } from '../../../hooks/useAppLockState';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useSocket } from '../../../hooks/useSocket';
 import { getLastSequence } from '../utils/sequences';
 
-/** Marks the received `messages` as read while the screen is focused and the app is in the foreground. */
+/** Marks the received `messages` as read while the screen is focused and the app is unlocked in the foreground. */
 export function useReadReceipt(consultationId, messages = []) {
   const socket = useSocket();
   const userId = useCurrentUser().id;
-  const isScreenFocused = useIsFocused();
+  const { isLocked } = useAppLockState();
+  const isThreadVisible = useIsFocused() && !isLocked;
   const sequence = getLastSequence(
     messages.filter(message => message.senderId !== userId),
   );
 
   useEffect(() => {
-    if (!isScreenFocused || sequence === 0) {
+    if (!isThreadVisible || sequence === 0) {
       return undefined;
     }
     function sendReceipt() {
@@ -34,5 +36,5 @@ export function useReadReceipt(consultationId, messages = []) {
       unsubscribeFromFocus();
       unsubscribeFromSocket();
     };
-  }, [socket, consultationId, sequence, isScreenFocused]);
+  }, [socket, consultationId, sequence, isThreadVisible]);
 }
