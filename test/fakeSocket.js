@@ -8,6 +8,7 @@ export function createFakeSocket() {
   return {
     request: jest.fn(async () => ({})),
     reconnect: jest.fn(),
+    close: jest.fn(),
     isConnected: () => isConnected,
     subscribe(type, handler) {
       emitter.on(type, handler);

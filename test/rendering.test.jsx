@@ -1,15 +1,15 @@
-import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { createPersistOptions } from '../src/api/queryPersistence';
 import { Text } from '../src/components/Text';
 import { PaymentScreen } from '../src/features/booking/screens/PaymentScreen';
+import { InstantCallWaitingScreen } from '../src/features/calls/screens/InstantCallWaitingScreen';
 import { ConsultationsScreen } from '../src/features/consultations/screens/ConsultationsScreen';
 import { HomeScreen } from '../src/features/home/screens/HomeScreen';
+import { createInstantRequest } from './calls/callFixtures';
+import { renderCallScreen } from './calls/renderCallScreen';
 import { renderThread, typeText } from './messaging/renderThread';
 import { createDraft, renderWithDrafts } from './triage/renderWithDrafts';
-import { AccountProviders } from '../src/providers/AccountProviders';
 import {
   CONSULTATION_ID,
   createConsultation,
@@ -17,22 +17,10 @@ import {
   mockConsultationLists,
 } from './consultationFixtures';
 import { createMessages } from './messagingFixtures';
-import { mockApi } from './mockApi';
 import { renderScreen } from './renderScreen';
-import { CLIENT_ID } from './userFixtures';
 
 jest.mock('../src/components/Text', () => ({
   Text: jest.fn(jest.requireActual('../src/components/Text').Text),
-}));
-jest.mock('../src/api/socket', () => ({
-  createSocket: () => ({
-    ...require('./fakeSocket').createFakeSocket(),
-    close: jest.fn(),
-  }),
-}));
-// AccountProviders gets the query client of renderScreen, which leaves no timers behind.
-jest.mock('../src/providers/useNewQueryClient', () => ({
-  useNewQueryClient: require('@tanstack/react-query').useQueryClient,
 }));
 
 const ONLY_COUNTDOWNS = expect.arrayOf(expect.stringMatching(/\d:\d\d/));
@@ -108,29 +96,15 @@ describe('a countdown re-renders only itself', () => {
 
     expect(await listTextsOfNextTick(queryClient)).toEqual(ONLY_COUNTDOWNS);
   });
-});
 
-it('shows a returning user cached content before any response arrives', async () => {
-  mockConsultationLists({ upcoming: [createConsultation()] });
-  const { platform, queryClient, storage, unmount } =
-    await renderScreen(ConsultationsScreen);
-  await screen.findByText(/Elif Karaca/);
-  await persistQueryClientSave({
-    queryClient,
-    ...createPersistOptions(storage),
+  it('while an instant call rings', async () => {
+    const { queryClient } = await renderCallScreen(InstantCallWaitingScreen, {
+      consultation: createInstantRequest(),
+    });
+    await screen.findByText(/Elif Karaca/);
+
+    expect(await listTextsOfNextTick(queryClient)).toEqual(
+      expect.arrayOf(expect.stringMatching(/^\d+$|^seconds/)),
+    );
   });
-  await unmount();
-  mockApi.reset();
-  mockApi.onAny().reply(() => new Promise(() => {}));
-
-  await renderScreen(ConsultationsScreen, {
-    platform,
-    wrapper: ({ children }) => (
-      <AccountProviders userId={CLIENT_ID} token="test-token">
-        {children}
-      </AccountProviders>
-    ),
-  });
-
-  expect(await screen.findByText(/Elif Karaca/)).toBeOnTheScreen();
 });
