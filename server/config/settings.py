@@ -33,6 +33,7 @@ INSTALLED_APPS = [
     "knox",
     "terazi.core",
     "terazi.accounts",
+    "terazi.files",
     "terazi.lawyers",
     "terazi.payments",
     "terazi.encryption",
@@ -137,10 +138,12 @@ MAX_JSON_BODY_SIZE_BYTES = 256 * 1024
 MAX_UPLOAD_BODY_SIZE_BYTES = 26 * 1024 * 1024
 MAX_JSON_DEPTH = 16
 RATE_LIMITS = {
+    # Counted in PostgreSQL.
     "sign_in": (300, timedelta(minutes=1)),
     "password_attempts": (20, timedelta(minutes=15)),
     "codes": (60, timedelta(minutes=1)),
     "codes_per_address": (10, timedelta(hours=1)),
+    # Counted in Redis.
     "keys": (30, timedelta(minutes=1)),
     "exports": (30, timedelta(minutes=1)),
     "bookings": (120, timedelta(minutes=1)),

@@ -6,17 +6,15 @@ from typing import Any
 from django.db import transaction
 from django.urls import path
 from django.utils import timezone
-from drf_spectacular.utils import extend_schema
 from rest_framework import serializers, status
-from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
 from dev.sample_data.accounts import PASSWORD, create_lawyer_profile, create_user
 from dev.sample_data.lawyers import MAIN_LAWYER_FIELDS
 from dev.sample_data.schedules import ALL_HOURS
 from dev.sample_keys import create_sample_key
+from dev.views import DevView
 from terazi.accounts.models import Language, Role, User
 from terazi.accounts.tokens import create_token
 from terazi.core.serializers import CamelCaseSerializer, validate_input
@@ -42,10 +40,7 @@ class ProfileOptionsSerializer(LawyerProfileChangesSerializer):
     has_hours = serializers.BooleanField()
 
 
-@extend_schema(exclude=True)
-class AccountView(APIView):
-    permission_classes = [AllowAny]
-
+class AccountView(DevView):
     @transaction.atomic
     def post(self, request: Request) -> Response:
         options = validate_input(AccountOptionsSerializer, request.data)

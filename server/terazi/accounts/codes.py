@@ -8,6 +8,7 @@ from django.utils.crypto import constant_time_compare
 from rest_framework.exceptions import Throttled
 
 from terazi.accounts.code_delivery import hash_code
+from terazi.accounts.credential_limits import enforce_credential_limit
 from terazi.accounts.errors import CodeAttemptsExceededError, CodeExpiredError, CodeIncorrectError
 from terazi.accounts.models import (
     CODE_RETENTION,
@@ -17,7 +18,6 @@ from terazi.accounts.models import (
     User,
 )
 from terazi.accounts.tasks import send_code
-from terazi.core.rate_limits import enforce_rate_limit
 from terazi.core.scheduling import enqueue_on_commit
 
 MAX_FAILED_ATTEMPTS_PER_CODE = 5
@@ -32,7 +32,7 @@ def request_code(
     user: User | None = None,
     sign_up_fields: dict[str, str] | None = None,
 ) -> ConfirmationCode:
-    enforce_rate_limit(scope="codes_per_address", identifier=email_or_phone)
+    enforce_credential_limit(scope="codes_per_address", identifier=email_or_phone)
     confirmation = ConfirmationCode.objects.create(
         purpose=purpose,
         email_or_phone=email_or_phone,
@@ -53,7 +53,7 @@ def resend_code(*, code_id: UUID) -> ConfirmationCode:
     now = timezone.now()
     if now < confirmation.resend_available_at:
         raise Throttled(wait=(confirmation.resend_available_at - now).total_seconds())
-    enforce_rate_limit(scope="codes_per_address", identifier=confirmation.email_or_phone)
+    enforce_credential_limit(scope="codes_per_address", identifier=confirmation.email_or_phone)
 
     confirmation.code_hash = ""
     confirmation.failed_attempt_count = confirmation.send_attempt_count = 0

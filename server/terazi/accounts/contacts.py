@@ -7,6 +7,11 @@ from django.core.validators import EmailValidator
 from terazi.core.senders import is_email
 
 DEFAULT_PHONE_REGION = "TR"
+# Some countries' mobile numbers are indistinguishable from their fixed lines.
+MOBILE_NUMBER_TYPES = (
+    phonenumbers.PhoneNumberType.MOBILE,
+    phonenumbers.PhoneNumberType.FIXED_LINE_OR_MOBILE,
+)
 
 
 def normalize_email_or_phone(text: str) -> str:
@@ -34,6 +39,6 @@ def _normalize_phone(text: str) -> str:
         number = None
     if number is None or not phonenumbers.is_valid_number(number):
         raise ValidationError("The value is not a complete phone number.", code="phone_invalid")
-    if phonenumbers.number_type(number) == phonenumbers.PhoneNumberType.FIXED_LINE:
-        raise ValidationError("A fixed line cannot receive SMS.", code="phone_not_mobile")
+    if phonenumbers.number_type(number) not in MOBILE_NUMBER_TYPES:
+        raise ValidationError("The value is not a mobile number.", code="phone_not_mobile")
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)

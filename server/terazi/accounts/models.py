@@ -122,3 +122,14 @@ class FailedCodeAttempt(models.Model):
 
     def __str__(self) -> str:
         return str(self.id)
+
+
+class RateLimitCounter(models.Model):
+    """The calls in one window. `key` is a keyed hash of the scope and the address or user id."""
+
+    key = models.CharField(primary_key=True, max_length=64)
+    count = models.PositiveIntegerField()
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return self.key

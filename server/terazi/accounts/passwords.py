@@ -10,22 +10,29 @@ from rest_framework.exceptions import ValidationError
 from rest_framework.fields import get_error_detail
 
 from terazi.accounts.codes import get_code_address, redeem_code, request_code
+from terazi.accounts.credential_limits import enforce_credential_limit, reset_credential_limit
 from terazi.accounts.errors import CodeExpiredError, InvalidCredentialsError, PasswordIncorrectError
 from terazi.accounts.models import CodePurpose, ConfirmationCode, Language, User
 from terazi.accounts.selectors import find_user
 from terazi.accounts.tasks import send_password_changed_notice
-from terazi.accounts.tokens import revoke_user_tokens
-from terazi.core.rate_limits import enforce_rate_limit, reset_rate_limit
+from terazi.accounts.tokens import create_token, revoke_user_tokens
+from terazi.core.database import release_database_connection
 from terazi.core.scheduling import enqueue_on_commit
 
 
-def authenticate_user(*, email_or_phone: str, password: str) -> User:
+def sign_in(*, email_or_phone: str, password: str, device_name: str) -> tuple[User, str]:
+    """Return the user and a new token."""
     # An unknown address is checked against a user without a password, which Django hashes for
     # equally long, so that neither timing nor the rate limit reveals whether an account exists.
     user = find_user(email_or_phone=email_or_phone) or _build_unsaved_user(email_or_phone)
     if not _check_password(user, password):
         raise InvalidCredentialsError
-    return user
+    with transaction.atomic():
+        # A password replaced during the check has already revoked the tokens, but not this one.
+        unchanged_user = User.objects.filter(id=user.id, password=user.password)
+        if not unchanged_user.select_for_update(no_key=True).exists():
+            raise InvalidCredentialsError
+        return user, create_token(user=user, device_name=device_name)
 
 
 def verify_password(*, user: User, password: str) -> None:
@@ -66,7 +73,7 @@ def confirm_password_reset(*, code_id: UUID, code: str, password: str) -> User:
     if user is None:
         raise CodeExpiredError
     _replace_password(user, password)
-    reset_rate_limit(scope="password_attempts", identifier=user.email_or_phone)
+    reset_credential_limit(scope="password_attempts", identifier=user.email_or_phone)
     return user
 
 
@@ -77,10 +84,11 @@ def _build_unsaved_user(email_or_phone: str) -> User:
 
 
 def _check_password(user: User, password: str) -> bool:
-    enforce_rate_limit(scope="password_attempts", identifier=user.email_or_phone)
+    enforce_credential_limit(scope="password_attempts", identifier=user.email_or_phone)
+    release_database_connection()
     is_correct = user.check_password(password)
     if is_correct:
-        reset_rate_limit(scope="password_attempts", identifier=user.email_or_phone)
+        reset_credential_limit(scope="password_attempts", identifier=user.email_or_phone)
     return is_correct
 
 

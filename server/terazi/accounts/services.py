@@ -15,6 +15,7 @@ from terazi.accounts.models import (
     User,
 )
 from terazi.accounts.passwords import validate_new_password
+from terazi.core.database import release_database_connection
 
 
 def request_sign_up(
@@ -22,13 +23,15 @@ def request_sign_up(
 ) -> ConfirmationCode:
     """Send a code. No user exists before confirmation, so an address cannot be squatted."""
     validate_new_password(password=password, email_or_phone=email_or_phone)
+    release_database_connection()
+    password_hash = make_password(password)
     return request_code(
         purpose=CodePurpose.SIGN_UP,
         email_or_phone=email_or_phone,
         language=language,
         sign_up_fields={
             "role": role,
-            "password_hash": make_password(password),
+            "password_hash": password_hash,
             "birth_date": birth_date.isoformat(),
             "consent_version": CURRENT_CONSENT_VERSION,
         },

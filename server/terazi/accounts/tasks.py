@@ -7,7 +7,13 @@ from knox.models import AuthToken
 
 from terazi.accounts import texts
 from terazi.accounts.code_delivery import deliver_code, list_codes_due_for_delivery
-from terazi.accounts.models import CODE_RETENTION, ConfirmationCode, FailedCodeAttempt, User
+from terazi.accounts.models import (
+    CODE_RETENTION,
+    ConfirmationCode,
+    FailedCodeAttempt,
+    RateLimitCounter,
+    User,
+)
 from terazi.core.scheduling import periodic_task
 from terazi.core.senders import DeliveryError
 
@@ -37,3 +43,4 @@ def delete_expired_credentials() -> None:
     AuthToken.objects.filter(expiry__lte=now).delete()
     ConfirmationCode.objects.filter(requested_at__lte=now - CODE_RETENTION).delete()
     FailedCodeAttempt.objects.filter(created_at__lte=now - CODE_RETENTION).delete()
+    RateLimitCounter.objects.filter(expires_at__lte=now).delete()

@@ -2,22 +2,17 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from django.core.files import File
-from django.core.files.storage import default_storage
-from django.db import DatabaseError, transaction
-from rest_framework.exceptions import APIException, ValidationError
+from rest_framework.exceptions import ValidationError
 
 from terazi.consultations.errors import ActionNotPermittedError
 from terazi.consultations.models import Consultation
 from terazi.consultations.selectors import get_consultation
-from terazi.core.database import release_database_connection
 from terazi.core.errors import IdConflictError
 from terazi.documents.models import ENCRYPTION_OVERHEAD_BYTES, Document
 from terazi.documents.signals import document_created
-from terazi.documents.tasks import delete_unreferenced_content
 from terazi.encryption.fields import encode_base64
 from terazi.encryption.selectors import require_current_keys
-
-CLEANUP_DELAY_SECONDS = 60
+from terazi.files.storage import delete_file_on_commit, store_files
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -35,26 +30,14 @@ class DocumentUpload:
 def store_document(*, owner_id: UUID, upload: DocumentUpload) -> Document:
     """Store the content, then the row. Repeating an upload returns the first document."""
     get_consultation(consultation_id=upload.consultation_id, user_id=owner_id)
-    release_database_connection()
-    storage_ref = default_storage.save(f"documents/{uuid4()}", upload.content)
-    try:
+    storage_ref = f"documents/{uuid4()}"
+    with store_files({storage_ref: upload.content}):
         document = _get_or_create_document(owner_id, upload, storage_ref)
-    except APIException:
-        default_storage.delete(storage_ref)
-        raise
-    except DatabaseError:
-        # The commit may have succeeded, which only a later query can tell.
-        delete_unreferenced_content.apply_async(
-            kwargs={"document_id": str(upload.document_id), "storage_ref": storage_ref},
-            countdown=CLEANUP_DELAY_SECONDS,
-        )
-        raise
-    if document.storage_ref != storage_ref:
-        default_storage.delete(storage_ref)
+        if document.storage_ref != storage_ref:
+            delete_file_on_commit(storage_ref)
     return document
 
 
-@transaction.atomic
 def _get_or_create_document(owner_id: UUID, upload: DocumentUpload, storage_ref: str) -> Document:
     consultation = get_consultation(
         consultation_id=upload.consultation_id, user_id=owner_id, for_update=True

@@ -12,7 +12,7 @@ def create_streaming_response(file: File) -> StreamingHttpResponse:
     return StreamingHttpResponse(
         _read_chunks(file),
         content_type="application/octet-stream",
-        headers={"Content-Length": file.size, "Cache-Control": "no-store"},
+        headers={"Content-Length": file.size},
     )
 
 

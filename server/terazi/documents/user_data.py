@@ -9,12 +9,16 @@ from terazi.documents.serializers import DocumentSerializer
 
 
 def export_user_data(*, user: User) -> dict[str, Any]:
+    return {"documents": serialize_user_documents(user)}
+
+
+def serialize_user_documents(user: User) -> list[dict[str, Any]]:
     documents = (
         _filter_documents(user)
         .select_related("sender_key", "recipient_key")
         .order_by("uploaded_at")
     )
-    return {"documents": DocumentSerializer(documents, many=True).data}
+    return list(DocumentSerializer(documents, many=True).data)
 
 
 def delete_user_data(*, user: User) -> None:

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.core.files.storage import default_storage
 from django.db.models import QuerySet
 from django.http import StreamingHttpResponse
 from drf_spectacular.types import OpenApiTypes
@@ -11,7 +10,6 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from terazi.accounts.authentication import AuthenticatedRequest
-from terazi.core.database import release_database_connection
 from terazi.core.pagination import CursorPagination
 from terazi.core.serializers import validate_input
 from terazi.documents.models import Document
@@ -19,6 +17,8 @@ from terazi.documents.selectors import get_document, list_documents
 from terazi.documents.serializers import DocumentSerializer, UploadDocumentSerializer
 from terazi.documents.services import DocumentUpload, store_document
 from terazi.documents.streaming import create_streaming_response
+from terazi.files.negotiation import FileContentNegotiation
+from terazi.files.storage import open_file
 
 
 class DocumentPagination(CursorPagination):
@@ -52,11 +52,12 @@ class DocumentUploadView(APIView):
 
 
 class DocumentContentView(APIView):
+    content_negotiation_class = FileContentNegotiation
+
     @extend_schema(
         operation_id="downloadDocument",
         responses={(200, "application/octet-stream"): OpenApiTypes.BINARY},
     )
     def get(self, request: AuthenticatedRequest, document_id: UUID) -> StreamingHttpResponse:
         document = get_document(document_id=document_id, user_id=request.user.id)
-        release_database_connection()
-        return create_streaming_response(default_storage.open(document.storage_ref))
+        return create_streaming_response(open_file(document.storage_ref))

@@ -3,7 +3,7 @@
 from io import BytesIO
 
 from django.core.files import File
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 from rest_framework import status
 
@@ -52,13 +52,15 @@ def decode_photo(upload: File) -> Image.Image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise PhotoResolutionTooHighError
         image.thumbnail(MAX_DECODED_DIMENSIONS)
-        return _copy_pixels(ImageOps.exif_transpose(image))
+        if 0 in image.size:
+            raise PhotoResolutionTooHighError(f"Downscaling leaves size={image.size}.")
+        return _copy_upright(image)
     except Image.DecompressionBombError as error:
         raise PhotoResolutionTooHighError from error
     except UnidentifiedImageError as error:
         raise PhotoFormatUnsupportedError from error
     # Pillow's decoders and libheif report bad data with these built-in exception types.
-    except (OSError, EOFError, RuntimeError, SyntaxError, ValueError) as error:
+    except (OSError, EOFError, IndexError, RuntimeError, SyntaxError, ValueError) as error:
         raise PhotoCorruptError from error
 
 
@@ -68,8 +70,18 @@ def encode_jpeg(image: Image.Image) -> bytes:
     return buffer.getvalue()
 
 
+def _copy_upright(image: Image.Image) -> Image.Image:
+    # `exif_transpose` rewrites every tag and fails on a malformed one, so it gets only this tag.
+    copy = _copy_pixels(image)
+    copy.getexif()[ExifTags.Base.Orientation] = image.getexif().get(ExifTags.Base.Orientation)
+    return ImageOps.exif_transpose(copy)
+
+
 def _copy_pixels(image: Image.Image) -> Image.Image:
     """Paste `image` onto a new white image, which drops both metadata and transparency."""
+    if image.mode == "I;16":
+        # `convert` clips 16-bit grey levels at 255, which turns a scan white.
+        image = image.point(lambda level: level / 256)
     rgba_image = image.convert("RGBA")
     copy = Image.new("RGB", image.size, "white")
     copy.paste(rgba_image, mask=rgba_image)

@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from typing import Any
+from uuid import UUID
 
 from django.core.files import File
 from django.db import transaction
@@ -45,17 +46,14 @@ def update_profile(*, user: User, changes: dict[str, Any]) -> LawyerProfile:
     return profile
 
 
-def replace_profile_photo(*, user: User, upload: File | None) -> LawyerProfile:
-    """Remove the current photo, and store `upload` unless it is None."""
-    photo_id = store_photo(upload) if upload else None
-    with transaction.atomic():
-        profile = lock_profile(user=user)
-        if profile.photo_id:
-            delete_photo_on_commit(profile.photo_id)
-        profile.photo_id = photo_id
-        profile.application_version += 1
-        profile.save()
-    return profile
+def replace_profile_photo(*, user: User, upload: File) -> LawyerProfile:
+    with store_photo(upload) as photo_id:
+        return _set_profile_photo(user, photo_id)
+
+
+@transaction.atomic
+def remove_profile_photo(*, user: User) -> LawyerProfile:
+    return _set_profile_photo(user, None)
 
 
 @transaction.atomic
@@ -80,3 +78,13 @@ def update_availability(
         now = timezone.now()
         profile.closed_slots = sorted({start for start in closed_slots if start >= now})
     profile.save(update_fields=["exception_dates", "closed_slots"])
+
+
+def _set_profile_photo(user: User, photo_id: UUID | None) -> LawyerProfile:
+    profile = lock_profile(user=user)
+    if profile.photo_id:
+        delete_photo_on_commit(profile.photo_id)
+    profile.photo_id = photo_id
+    profile.application_version += 1
+    profile.save()
+    return profile

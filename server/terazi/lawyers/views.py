@@ -12,9 +12,9 @@ from rest_framework.views import APIView
 from terazi.accounts.authentication import AuthenticatedRequest
 from terazi.accounts.permissions import IsLawyer
 from terazi.core.serializers import validate_input
+from terazi.files.negotiation import FileContentNegotiation
 from terazi.lawyers import serializers, services
 from terazi.lawyers.choices import PhotoSize
-from terazi.lawyers.negotiation import ImageContentNegotiation
 from terazi.lawyers.photo_storage import read_photo
 from terazi.lawyers.reference_data import BAR_ASSOCIATIONS, CITIES, LANGUAGES
 from terazi.lawyers.selectors import get_availability
@@ -62,7 +62,7 @@ class ProfilePhotoView(APIView):
         operation_id="deleteProfilePhoto", responses={200: serializers.LawyerProfileSerializer}
     )
     def delete(self, request: AuthenticatedRequest) -> Response:
-        profile = services.replace_profile_photo(user=request.user, upload=None)
+        profile = services.remove_profile_photo(user=request.user)
         return Response(serializers.LawyerProfileSerializer(profile).data)
 
 
@@ -71,7 +71,7 @@ class LawyerPhotoView(APIView):
 
     authentication_classes = []
     permission_classes = [AllowAny]
-    content_negotiation_class = ImageContentNegotiation
+    content_negotiation_class = FileContentNegotiation
 
     @extend_schema(
         operation_id="getLawyerPhoto",

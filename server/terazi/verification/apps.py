@@ -1,6 +1,6 @@
 from django.apps import AppConfig
 
-from terazi.verification.encrypted_storage import create_cipher
+from terazi.verification.cipher import create_cipher
 
 
 class VerificationConfig(AppConfig):

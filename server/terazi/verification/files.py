@@ -3,17 +3,18 @@
 from datetime import date, timedelta
 from uuid import UUID, uuid4
 
-from django.core.files import File
+from django.core.files.base import ContentFile, File
 from django.db import transaction
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from terazi.accounts.models import User
+from terazi.core.database import release_database_connection
 from terazi.core.time import get_istanbul_date
+from terazi.files.storage import delete_file_on_commit, open_file, store_files
 from terazi.lawyers.images import decode_photo, encode_jpeg
-from terazi.lawyers.photo_storage import delete_stored_files_on_commit
 from terazi.lawyers.services import lock_profile
-from terazi.verification.encrypted_storage import read_encrypted_file, write_encrypted_file
+from terazi.verification.cipher import decrypt_file, encrypt_file
 from terazi.verification.models import VerificationFile, VerificationFileAccess
 
 FILE_RETENTION = timedelta(days=90)
@@ -26,9 +27,10 @@ def get_deletion_date() -> date:
 
 def upload_verification_file(*, user: User, kind: str, upload: File) -> VerificationFile:
     """Store `upload` in place of the lawyer's previous file of the same `kind`."""
+    release_database_connection()
     storage_ref = f"verification-files/{uuid4()}"
-    write_encrypted_file(storage_ref=storage_ref, plaintext=encode_jpeg(decode_photo(upload)))
-    with transaction.atomic():
+    content = encrypt_file(storage_ref=storage_ref, plaintext=encode_jpeg(decode_photo(upload)))
+    with store_files({storage_ref: ContentFile(content)}):
         profile = lock_profile(user=user)
         profile.application_version += 1
         profile.save(update_fields=["application_version"])
@@ -44,10 +46,12 @@ def read_verification_file(*, verifier: User, file_id: UUID) -> bytes:
     VerificationFileAccess.objects.create(
         verifier=verifier, lawyer_id=file.lawyer_id, kind=file.kind
     )
-    return read_encrypted_file(storage_ref=file.storage_ref)
+    with open_file(file.storage_ref) as stored_file:
+        return decrypt_file(storage_ref=file.storage_ref, content=stored_file.read())
 
 
+@transaction.atomic
 def delete_verification_files(files: QuerySet[VerificationFile]) -> None:
-    """Delete the rows now, and the stored files once the current transaction commits."""
-    delete_stored_files_on_commit([file.storage_ref for file in files])
-    files.delete()
+    for file in files.select_for_update():
+        delete_file_on_commit(file.storage_ref)
+        file.delete()

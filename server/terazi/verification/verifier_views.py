@@ -12,7 +12,7 @@ from terazi.accounts.authentication import AuthenticatedRequest
 from terazi.accounts.permissions import IsVerifier
 from terazi.core.pagination import CursorPagination
 from terazi.core.serializers import validate_input
-from terazi.lawyers.negotiation import ImageContentNegotiation
+from terazi.files.negotiation import FileContentNegotiation
 from terazi.verification import selectors, serializers, services
 from terazi.verification.files import read_verification_file
 from terazi.verification.models import VerificationDecision
@@ -101,14 +101,11 @@ class VerificationDecisionListView(ListAPIView):
 
 class VerificationFileView(APIView):
     permission_classes = [IsVerifier]
-    content_negotiation_class = ImageContentNegotiation
+    content_negotiation_class = FileContentNegotiation
 
     @extend_schema(
         operation_id="getVerificationFile", responses={(200, "image/jpeg"): OpenApiTypes.BINARY}
     )
     def get(self, request: AuthenticatedRequest, file_id: UUID) -> HttpResponse:
-        return HttpResponse(
-            read_verification_file(verifier=request.user, file_id=file_id),
-            content_type="image/jpeg",
-            headers={"Cache-Control": "no-store"},
-        )
+        content = read_verification_file(verifier=request.user, file_id=file_id)
+        return HttpResponse(content, content_type="image/jpeg")

@@ -1,6 +1,18 @@
+from functools import partial
+
+import pytest
+from django.contrib.auth.hashers import MD5PasswordHasher
+from django.db import connection
+
 from dev.outbox import read_outbox
+from terazi.accounts.models import User
 from terazi.accounts.tests.factories import PASSWORD
-from terazi.accounts.tests.helpers import get_error_code, post_sign_in, read_code_fields
+from terazi.accounts.tests.helpers import (
+    get_error_code,
+    post_sign_in,
+    post_sign_up,
+    read_code_fields,
+)
 
 NEW_PASSWORD = "violet-lantern-orchard"
 
@@ -30,6 +42,21 @@ def test_reset_revokes_existing_tokens(anonymous_client, user_client, user):
     confirm_reset(anonymous_client, read_code_fields(request_reset(anonymous_client, user.email)))
 
     assert user_client.get("/me").status_code == 401
+
+
+def test_sign_in_is_refused_if_a_reset_completes_during_its_password_check(
+    create_api_client, user, monkeypatch
+):
+    code_fields = read_code_fields(request_reset(create_api_client(), user.email))
+    check_password = User.check_password
+
+    def check_password_during_reset(checked_user, password):
+        confirm_reset(create_api_client(), code_fields)
+        return check_password(checked_user, password)
+
+    monkeypatch.setattr(User, "check_password", check_password_during_reset)
+
+    assert get_error_code(post_sign_in(create_api_client(), user.email)) == "invalid_credentials"
 
 
 def test_refused_password_does_not_consume_the_reset_code(anonymous_client, user):
@@ -85,3 +112,22 @@ def test_change_notifies_the_account_address(user_client, user):
     [message] = read_outbox()
     assert message["recipient"] == user.email
     assert message["subject"] == "Your Terazi password was changed"
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize(
+    "send_request", [partial(post_sign_in, email_or_phone="name@example.com"), post_sign_up]
+)
+def test_hashing_holds_no_database_connection(anonymous_client, monkeypatch, send_request):
+    connections_during_hashing = []
+    encode = MD5PasswordHasher.encode
+
+    def record_connection(*arguments):
+        connections_during_hashing.append(connection.connection)
+        return encode(*arguments)
+
+    monkeypatch.setattr(MD5PasswordHasher, "encode", record_connection)
+
+    send_request(anonymous_client)
+
+    assert connections_during_hashing == [None]

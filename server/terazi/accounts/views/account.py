@@ -11,10 +11,16 @@ from rest_framework.views import APIView
 
 from terazi.accounts import passwords, serializers, services
 from terazi.accounts.authentication import AuthenticatedRequest
+from terazi.accounts.credential_limits import CredentialThrottle
 from terazi.accounts.selectors import list_devices
 from terazi.accounts.tokens import revoke_token, revoke_user_tokens
 from terazi.accounts.views.responses import create_pending_code_response
 from terazi.core.serializers import validate_input
+
+
+class CredentialView(APIView):
+    throttle_classes = [CredentialThrottle]
+    throttle_scope = "codes"
 
 
 class ConsentView(APIView):
@@ -29,9 +35,7 @@ class ConsentView(APIView):
         return Response(serializers.UserSerializer(request.user).data)
 
 
-class PasswordChangeView(APIView):
-    throttle_scope = "codes"
-
+class PasswordChangeView(CredentialView):
     @extend_schema(
         operation_id="changePassword",
         request=serializers.PasswordChangeSerializer,
@@ -43,9 +47,7 @@ class PasswordChangeView(APIView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
-class ContactChangeView(APIView):
-    throttle_scope = "codes"
-
+class ContactChangeView(CredentialView):
     @extend_schema(
         operation_id="requestContactChange",
         request=serializers.ContactChangeSerializer,
@@ -57,9 +59,7 @@ class ContactChangeView(APIView):
         return create_pending_code_response(confirmation)
 
 
-class ConfirmContactChangeView(APIView):
-    throttle_scope = "codes"
-
+class ConfirmContactChangeView(CredentialView):
     @extend_schema(
         operation_id="confirmContactChange",
         request=serializers.CodeSerializer,

@@ -11,8 +11,9 @@ from rest_framework.views import APIView
 
 from terazi.accounts import codes, passwords, serializers, services
 from terazi.accounts.authentication import AuthenticatedRequest
+from terazi.accounts.credential_limits import CredentialThrottle
 from terazi.accounts.serializers import PendingCodeSerializer, SessionSerializer
-from terazi.accounts.tokens import revoke_token
+from terazi.accounts.tokens import create_token, revoke_token
 from terazi.accounts.views.responses import create_pending_code_response, create_session_response
 from terazi.core.serializers import validate_input
 
@@ -20,6 +21,7 @@ from terazi.core.serializers import validate_input
 class AnonymousView(APIView):
     authentication_classes = []
     permission_classes = [AllowAny]
+    throttle_classes = [CredentialThrottle]
     throttle_scope = "codes"
 
 
@@ -50,7 +52,8 @@ class ConfirmSignUpView(AnonymousView):
     def post(self, request: Request) -> Response:
         fields = validate_input(serializers.ConfirmSignUpSerializer, request.data)
         device_name = fields.pop("device_name")
-        return create_session_response(services.confirm_sign_up(**fields), device_name)
+        user = services.confirm_sign_up(**fields)
+        return create_session_response(user, create_token(user=user, device_name=device_name))
 
 
 class ResendCodeView(AnonymousView):
@@ -67,8 +70,8 @@ class SignInView(AnonymousView):
     )
     def post(self, request: Request) -> Response:
         fields = validate_input(serializers.SignInSerializer, request.data)
-        device_name = fields.pop("device_name")
-        return create_session_response(passwords.authenticate_user(**fields), device_name)
+        user, token = passwords.sign_in(**fields)
+        return create_session_response(user, token)
 
 
 class SignOutView(APIView):
@@ -98,7 +101,8 @@ class ConfirmPasswordResetView(AnonymousView):
     def post(self, request: Request) -> Response:
         fields = validate_input(serializers.ConfirmPasswordResetSerializer, request.data)
         device_name = fields.pop("device_name")
-        return create_session_response(passwords.confirm_password_reset(**fields), device_name)
+        user = passwords.confirm_password_reset(**fields)
+        return create_session_response(user, create_token(user=user, device_name=device_name))
 
 
 class ReauthenticationView(APIView):

@@ -10,8 +10,9 @@ from terazi.accounts.tests.factories import UserFactory
 from terazi.consultations.choices import Status
 from terazi.consultations.tests.factories import ConsultationFactory
 from terazi.documents.models import ENCRYPTION_OVERHEAD_BYTES, MAX_DOCUMENT_SIZE_BYTES, Document
-from terazi.documents.tasks import delete_unreferenced_content
 from terazi.documents.tests.factories import CIPHERTEXT, DocumentFactory, build_upload
+from terazi.files.storage import UPLOAD_TIMEOUT
+from terazi.files.tasks import delete_due_files
 
 MAX_CIPHERTEXT_SIZE_BYTES = MAX_DOCUMENT_SIZE_BYTES + ENCRYPTION_OVERHEAD_BYTES
 
@@ -117,19 +118,13 @@ def test_storage_failure_creates_no_document(consultation, upload_document, monk
 
 
 def test_database_error_leaves_no_file(
-    consultation, upload_document, list_stored_files, monkeypatch
+    consultation, upload_document, list_stored_files, monkeypatch, time_machine
 ):
     monkeypatch.setattr(Document, "save", Mock(side_effect=OperationalError))
-
     with pytest.raises(OperationalError):
         upload_document(consultation)
+    time_machine.move_to(UPLOAD_TIMEOUT)
+
+    delete_due_files()
 
     assert list_stored_files() == []
-
-
-def test_cleanup_keeps_the_file_of_a_committed_document(list_stored_files):
-    document = DocumentFactory()
-
-    delete_unreferenced_content(document_id=str(document.id), storage_ref=document.storage_ref)
-
-    assert len(list_stored_files()) == 1

@@ -1,7 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import patch
 
 import pytest
 from django.apps import apps
+from django.core.files.storage import FileSystemStorage
 from django.db import connection
 from django.utils import timezone
 
@@ -11,6 +13,7 @@ from terazi.accounts.tests.helpers import get_error_code, post_sign_up, read_cod
 from terazi.consultations.choices import Status
 from terazi.consultations.tests.factories import ConsultationFactory
 from terazi.documents.models import Document
+from terazi.files.tasks import delete_due_files
 from terazi.messaging.models import Message
 from terazi.user_data.services import delete_account
 
@@ -21,6 +24,10 @@ def request_deletion(create_api_client):
         return create_api_client(user).delete("/me", {"password": password})
 
     return send_request
+
+
+def list_stored_files(settings):
+    return [path for path in settings.MEDIA_ROOT.rglob("*") if path.is_file()]
 
 
 def find_models_containing(values):
@@ -81,7 +88,18 @@ def test_deleting_both_accounts_removes_the_thread_and_every_file(
 
     assert not Message.objects.exists()
     assert not Document.objects.exists()
-    assert [path for path in settings.MEDIA_ROOT.rglob("*") if path.is_file()] == []
+    assert list_stored_files(settings) == []
+
+
+def test_files_are_removed_after_a_storage_failure_during_the_deletion(
+    request_deletion, lawyer, settings
+):
+    with patch.object(FileSystemStorage, "delete", side_effect=PermissionError):
+        request_deletion(lawyer)
+
+    delete_due_files()
+
+    assert list_stored_files(settings) == []
 
 
 @pytest.mark.django_db(transaction=True)

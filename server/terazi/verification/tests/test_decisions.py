@@ -1,5 +1,6 @@
 import pytest
 
+from terazi.accounts.tests.helpers import get_error_code
 from terazi.consultations.tests.factories import ConsultationFactory
 from terazi.lawyers.services import update_profile
 from terazi.lawyers.tests.factories import LawyerProfileFactory
@@ -7,10 +8,6 @@ from terazi.lawyers.tests.photos import create_photo_upload
 from terazi.notifications.models import Notification
 from terazi.verification.files import upload_verification_file
 from terazi.verification.tests.factories import create_application
-
-
-def get_error_code(response):
-    return response.json()["errors"][0]["code"]
 
 
 def test_approval_lists_lawyer(post_decision, verifier_api):

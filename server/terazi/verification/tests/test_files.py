@@ -8,6 +8,7 @@ from django.core.files.storage import FileSystemStorage
 from PIL import Image
 
 from terazi.accounts.tests.factories import UserFactory
+from terazi.files.tasks import delete_due_files
 from terazi.lawyers.tests.photos import create_photo_upload
 from terazi.verification.models import VerificationFile, VerificationFileAccess
 from terazi.verification.tasks import delete_expired_verification_files
@@ -26,6 +27,15 @@ def profile(time_machine):
 @pytest.fixture
 def id_card(profile):
     return profile.verification_files.get(kind="id_card")
+
+
+@pytest.fixture
+def delete_expired_files(django_capture_on_commit_callbacks):
+    def run_task():
+        with django_capture_on_commit_callbacks(execute=True):
+            delete_expired_verification_files()
+
+    return run_task
 
 
 def count_rows_and_stored_files():
@@ -79,10 +89,12 @@ def test_upload_replaces_file_of_same_kind(profile, create_api_client):
 
 
 @pytest.mark.parametrize(("day_count", "expected_counts"), [(89, (2, 2)), (90, (0, 0))])
-def test_undecided_files_expire_90_days_after_upload(time_machine, day_count, expected_counts):
+def test_undecided_files_expire_90_days_after_upload(
+    delete_expired_files, time_machine, day_count, expected_counts
+):
     time_machine.shift(timedelta(days=day_count))
 
-    delete_expired_verification_files()
+    delete_expired_files()
 
     assert count_rows_and_stored_files() == expected_counts
 
@@ -90,27 +102,25 @@ def test_undecided_files_expire_90_days_after_upload(time_machine, day_count, ex
 @pytest.mark.parametrize("action", ["approve", "reject"])
 @pytest.mark.parametrize(("day_count", "expected_counts"), [(89, (2, 2)), (90, (0, 0))])
 def test_files_expire_90_days_after_decision(
-    profile, post_decision, time_machine, action, day_count, expected_counts
+    profile, post_decision, delete_expired_files, time_machine, action, day_count, expected_counts
 ):
     time_machine.shift(timedelta(days=10))
     post_decision(profile, action)
     time_machine.shift(timedelta(days=day_count))
 
-    delete_expired_verification_files()
+    delete_expired_files()
 
     assert count_rows_and_stored_files() == expected_counts
 
 
-def test_storage_failure_keeps_rows_for_next_run(time_machine):
+def test_expired_files_are_deleted_after_a_storage_failure(delete_expired_files, time_machine):
     time_machine.shift(timedelta(days=90))
+    with patch.object(FileSystemStorage, "delete", side_effect=PermissionError):
+        delete_expired_files()
 
-    with (
-        patch.object(FileSystemStorage, "delete", side_effect=PermissionError),
-        pytest.raises(PermissionError),
-    ):
-        delete_expired_verification_files()
+    delete_due_files()
 
-    assert count_rows_and_stored_files() == (2, 2)
+    assert count_rows_and_stored_files() == (0, 0)
 
 
 def test_account_deletion_deletes_files(profile, django_capture_on_commit_callbacks):

@@ -5,8 +5,8 @@ from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 
 
-class ImageContentNegotiation(DefaultContentNegotiation):
-    """Ignores the Accept header: DRF's default answers 406 to `Accept: image/*`."""
+class FileContentNegotiation(DefaultContentNegotiation):
+    """Ignores the Accept header: DRF's default answers 406 unless it admits JSON."""
 
     def select_renderer(
         self, request: Request, renderers: Iterable[BaseRenderer], format_suffix: str | None = None

@@ -1,4 +1,4 @@
-"""AES-256-GCM over the default storage. A stored file is nonce + ciphertext + tag."""
+"""AES-256-GCM for identity documents at rest. A stored file is nonce + ciphertext + tag."""
 
 import base64
 import os
@@ -6,24 +6,20 @@ import os
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from django.conf import settings
 from django.core.exceptions import ImproperlyConfigured
-from django.core.files.base import ContentFile
-from django.core.files.storage import default_storage
 
 NONCE_SIZE_BYTES = 12
 KEY_SIZE_BYTES = 32
 
 
-def write_encrypted_file(*, storage_ref: str, plaintext: bytes) -> None:
+def encrypt_file(*, storage_ref: str, plaintext: bytes) -> bytes:
     """`storage_ref` is the associated data, so a file that is moved fails to decrypt."""
     nonce = os.urandom(NONCE_SIZE_BYTES)
-    ciphertext = create_cipher().encrypt(nonce, plaintext, storage_ref.encode())
-    default_storage.save(storage_ref, ContentFile(nonce + ciphertext))
+    return nonce + create_cipher().encrypt(nonce, plaintext, storage_ref.encode())
 
 
-def read_encrypted_file(*, storage_ref: str) -> bytes:
-    with default_storage.open(storage_ref) as file:
-        nonce = file.read(NONCE_SIZE_BYTES)
-        return create_cipher().decrypt(nonce, file.read(), storage_ref.encode())
+def decrypt_file(*, storage_ref: str, content: bytes) -> bytes:
+    nonce, ciphertext = content[:NONCE_SIZE_BYTES], content[NONCE_SIZE_BYTES:]
+    return create_cipher().decrypt(nonce, ciphertext, storage_ref.encode())
 
 
 def create_cipher() -> AESGCM:
