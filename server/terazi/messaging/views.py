@@ -11,6 +11,7 @@ from terazi.messaging.serializers import (
     MessagePageSerializer,
     MessageSerializer,
     UnreadThreadSerializer,
+    serialize_message,
 )
 
 
@@ -24,7 +25,7 @@ class MessageListView(APIView):
         """One page, oldest first. An earlier page exists unless this one starts at sequence 1."""
         page = validate_input(MessagePageSerializer, request.query_params)
         messages = list_messages(consultation_id=consultation_id, user_id=request.user.id, **page)
-        return Response(MessageSerializer(messages, many=True).data)
+        return Response([serialize_message(message) for message in messages])
 
 
 class UnreadThreadListView(APIView):

@@ -1,4 +1,5 @@
 import pytest
+from django.utils import timezone
 
 from terazi.accounts.tests.factories import PASSWORD, UserFactory
 from terazi.consultations.choices import Status
@@ -74,3 +75,14 @@ def test_export_has_only_the_messages_of_the_user(consultation, lawyer):
     MessageFactory()
 
     assert [row["id"] for row in export_user_data(user=lawyer)["messages"]] == [str(message.id)]
+
+
+def test_exported_messages_equal_the_listed_messages(consultation, lawyer, create_api_client):
+    document = DocumentFactory(consultation=consultation)
+    MessageFactory(consultation=consultation, document=document, nonce=None, ciphertext=None)
+    MessageFactory(consultation=consultation, delivered_at=timezone.now())
+    api_client = create_api_client(lawyer)
+
+    export = api_client.get("/me/export").json()
+
+    assert export["messages"] == get_messages(api_client, consultation).json()
