@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
 import { ErrorNotice } from './ErrorNotice';
@@ -42,7 +41,7 @@ export function PaginatedList({
     );
   }
   return (
-    <FlashList
+    <FlatList
       data={query.data}
       keyExtractor={item => item.id}
       renderItem={row => (
@@ -51,8 +50,6 @@ export function PaginatedList({
         </FadeIn>
       )}
       onEndReached={loadNextPage}
-      // A row inserted at the top must come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
       ListFooterComponent={

@@ -6,7 +6,13 @@ import { Sheet } from './Sheet';
 import { WheelPicker } from './WheelPicker';
 
 /** A sheet with one `WheelPicker`. `onChange` is called on Done, not while the wheel turns. */
-export function WheelPickerSheet({ options, value, onChange, ...sheetProps }) {
+export function WheelPickerSheet({
+  options,
+  value,
+  onChange,
+  onClosed,
+  ...sheetProps
+}) {
   const { t } = useTranslation('common');
   const [draftValue, setDraftValue] = useState(null);
   const selectedValue = draftValue ?? value ?? options[0]?.value;
@@ -16,10 +22,15 @@ export function WheelPickerSheet({ options, value, onChange, ...sheetProps }) {
     sheetProps.onClose();
   }
 
+  function handleClosed() {
+    setDraftValue(null);
+    onClosed?.();
+  }
+
   return (
     <Sheet
       {...sheetProps}
-      onClosed={() => setDraftValue(null)}
+      onClosed={handleClosed}
       footer={<Button label={t('done')} onPress={confirmSelection} />}
     >
       <WheelPicker

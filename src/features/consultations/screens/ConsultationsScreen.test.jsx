@@ -1,5 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 
 import {
   CONSULTATION_ID,
@@ -94,6 +99,8 @@ it('loads the next page at the end of the list', async () => {
     .reply(({ params: { cursor, group } }) => [200, pages[cursor ?? group]]);
 
   await renderScreen(ConsultationsScreen);
+
+  await fireEvent(await screen.findByText('Confirmed'), 'endReached');
 
   expect(await screen.findByText('Pending confirmation')).toBeOnTheScreen();
 });

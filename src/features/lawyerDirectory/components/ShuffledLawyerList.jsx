@@ -12,7 +12,7 @@ import { LawyerCard } from './LawyerCard';
 const INITIAL_CARD_COUNT = 6;
 const MOUNTED_VIEWPORT_COUNT = 9;
 
-/** Not a FlashList, which loses its scroll offset if it is measured while its screen is hidden. */
+/** The cards of `lawyers`, in a random order that lasts while the list stays mounted. */
 export function ShuffledLawyerList({ lawyers, area, onRefresh }) {
   const { t } = useTranslation('lawyerDirectory');
   const { formatNumber } = useFormatters();

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, useSheet, WheelPickerSheet } from '../../../components';
@@ -8,6 +9,15 @@ export function AreaPicker({ value, onChange }) {
   const { t } = useTranslation('triage');
   const options = useAreaOptions();
   const sheet = useSheet();
+  const selectedArea = useRef(null);
+
+  // A dismissed sheet returns the focus to the button, which would undo a scroll that `onChange` starts.
+  function reportSelectedArea() {
+    if (selectedArea.current) {
+      onChange(selectedArea.current);
+      selectedArea.current = null;
+    }
+  }
 
   return (
     <>
@@ -17,7 +27,10 @@ export function AreaPicker({ value, onChange }) {
         title={t('areas.choose')}
         options={options}
         value={value}
-        onChange={onChange}
+        onChange={area => {
+          selectedArea.current = area;
+        }}
+        onClosed={reportSelectedArea}
       />
     </>
   );

@@ -1,4 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { listIssueDrafts } from '../api/issueDraftStorage';
@@ -76,6 +81,7 @@ it('opens the picker on the current area', async () => {
 
   await pressButton('Choose another area');
   await pressButton('Done');
+  await waitFor(() => expect(screen.queryByText('Done')).toBeNull());
 
   expect(await listIssueDrafts(storage)).toMatchObject([{ area: 'tenancy' }]);
 });
