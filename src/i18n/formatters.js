@@ -53,21 +53,38 @@ export function createFormatters(language, t) {
     return key ? t(`days.${key}`) : formatShortDate(instant);
   };
 
+  /** "Thu 4 Feb, 14:30" */
+  const formatDateTime = instant =>
+    `${formatShortDate(instant)}, ${formatTime(instant)}`;
+  /** "16:30 Türkiye time", or null when the device shows the same time. */
+  const formatTurkiyeTime = instant =>
+    isDeviceOnTurkiyeTime(instant)
+      ? null
+      : t('turkiyeTime', { time: getTurkiyeTime(instant) });
+  const appendTurkiyeTime = (text, instant) =>
+    isDeviceOnTurkiyeTime(instant)
+      ? text
+      : `${text} (${formatTurkiyeTime(instant)})`;
+
   return {
     formatCountdown,
     formatPattern,
     formatTime,
     formatShortDate,
     formatDay,
+    formatDateTime,
+    formatTurkiyeTime,
+    /** "14:30" in Türkiye, and "14:30 (16:30 Türkiye time)" elsewhere. */
+    formatZonedTime: instant => appendTurkiyeTime(formatTime(instant), instant),
+    /** "Thu 4 Feb, 14:30" in Türkiye, and "Thu 4 Feb, 14:30 (16:30 Türkiye time)" elsewhere. */
+    formatZonedDateTime: instant =>
+      appendTurkiyeTime(formatDateTime(instant), instant),
     /** "Thursday 4 February" */
     formatLongDate: instant => formatPattern(instant, t('datePatterns.long')),
     /** "4 February 2027" */
     formatFullDate: instant => formatPattern(instant, 'd MMMM yyyy'),
     /** "February 2027" */
     formatMonth: instant => formatPattern(instant, 'LLLL yyyy'),
-    /** "Thu 4 Feb, 14:30" */
-    formatDateTime: instant =>
-      `${formatShortDate(instant)}, ${formatTime(instant)}`,
     /** "Today at 14:30" */
     formatDayAndTime: instant =>
       t('dayAndTime', { day: formatDay(instant), time: formatTime(instant) }),
@@ -79,11 +96,6 @@ export function createFormatters(language, t) {
             addSuffix: true,
             locale,
           }),
-    /** "16:30 Türkiye time", or null when the device shows the same time. */
-    formatTurkiyeTime: instant =>
-      isDeviceOnTurkiyeTime(instant)
-        ? null
-        : t('turkiyeTime', { time: getTurkiyeTime(instant) }),
     formatAmount: amountKurus => formatAmountKurus(amountKurus, language),
     formatNumber: value => formatInteger(value, language),
     formatFileSize: sizeBytes => formatSizeBytes(sizeBytes, language),

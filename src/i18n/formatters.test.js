@@ -43,6 +43,22 @@ describe('formatTurkiyeTime', () => {
   });
 });
 
+describe('formatZonedDateTime', () => {
+  it('returns one time on a device in Türkiye', () => {
+    expect(english.formatZonedDateTime('2027-02-04T11:30:00Z')).toBe(
+      'Thu 4 Feb, 14:30',
+    );
+  });
+
+  it('appends the time in Türkiye on a device in Germany', () => {
+    jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-60);
+
+    expect(english.formatZonedDateTime('2027-02-04T11:30:00Z')).toMatch(
+      /^Thu 4 Feb, \d\d:30 \(14:30 Türkiye time\)$/,
+    );
+  });
+});
+
 describe('formatCountdown', () => {
   it.each([
     [582_000, '9:42'],

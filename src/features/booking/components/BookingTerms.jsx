@@ -18,8 +18,8 @@ function getCancellationTerm(freeCancellationUntil, now) {
 
 function TermRow({ term, deadline, ...rowProps }) {
   const { t } = useTranslation('booking');
-  const { formatDateTime } = useFormatters();
-  const values = { deadline: deadline && formatDateTime(deadline) };
+  const { formatZonedDateTime } = useFormatters();
+  const values = { deadline: deadline && formatZonedDateTime(deadline) };
 
   return (
     <ListRow

@@ -10,7 +10,7 @@ import { useCounterpart } from '../../consultations';
 export function HoldNotice({ hold }) {
   const { t } = useTranslation('booking');
   const navigation = useNavigation();
-  const { formatDateTime } = useFormatters();
+  const { formatZonedDateTime } = useFormatters();
   const { name } = useCounterpart(hold);
 
   return (
@@ -23,7 +23,7 @@ export function HoldNotice({ hold }) {
           navigation.navigate('Payment', { consultationId: hold.id }),
       }}
     >
-      {t('hold.notice', { name, time: formatDateTime(hold.start) })}
+      {t('hold.notice', { name, time: formatZonedDateTime(hold.start) })}
     </Notice>
   );
 }

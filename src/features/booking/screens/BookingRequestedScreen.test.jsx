@@ -16,11 +16,23 @@ beforeEach(() => {
   });
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 it('states the confirmation deadline', async () => {
   await renderScreen(BookingRequestedScreen, { params });
 
   expect(
     await screen.findByText(/The lawyer has until .*09:41 to answer/),
+  ).toBeOnTheScreen();
+});
+
+it('adds Türkiye time to the deadline on a device in Germany', async () => {
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-60);
+
+  await renderScreen(BookingRequestedScreen, { params });
+
+  expect(
+    await screen.findByText(/\(09:41 Türkiye time\) to answer/),
   ).toBeOnTheScreen();
 });
 

@@ -31,7 +31,8 @@ function RescheduleForm({ consultation }) {
   const { id, lawyerId, start, latestRescheduleStart } = consultation;
   const { t } = useTranslation('booking');
   const navigation = useNavigation();
-  const { formatDateTime, formatTurkiyeTime } = useFormatters();
+  const { formatDateTime, formatTurkiyeTime, formatZonedDateTime } =
+    useFormatters();
   const sheet = useSheet();
   const isPermitted = isActionPermitted(consultation, 'reschedule');
   const slotsQuery = useSlotsQuery(lawyerId);
@@ -72,7 +73,7 @@ function RescheduleForm({ consultation }) {
     >
       {isPermitted && (
         <Notice>
-          {t('reschedule.notice', { time: formatDateTime(start) })}
+          {t('reschedule.notice', { time: formatZonedDateTime(start) })}
         </Notice>
       )}
       <QueryBoundary query={slotsQuery} skeleton={<SlotPickerSkeleton />}>

@@ -16,7 +16,7 @@ import { CancelSheet } from './CancelSheet';
 export function BookingOptions({ consultation }) {
   const { t } = useTranslation('consultations');
   const navigation = useNavigation();
-  const { formatAmount, formatDateTime } = useFormatters();
+  const { formatAmount, formatZonedDateTime } = useFormatters();
   const { role } = useCurrentUser();
   const isOnline = useIsOnline();
   const calendarMutation = useAddToCalendar();
@@ -37,7 +37,7 @@ export function BookingOptions({ consultation }) {
     }
     if (role === 'client' && status === 'confirmed' && freeCancellationUntil) {
       return t('cancel.free.hintWithDeadline', {
-        deadline: formatDateTime(freeCancellationUntil),
+        deadline: formatZonedDateTime(freeCancellationUntil),
       });
     }
     return t('cancel.free.hint', { context: role });

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ScreenHeader, useLayoutSize } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCounterpart } from '../hooks/useCounterpart';
-import { hasOpenCall } from '../utils/consultationState';
+import { hasOpenCall, isActionPermitted } from '../utils/consultationState';
 import { JoinButton } from './JoinButton';
+import { JoinWindowNote } from './JoinWindowNote';
 
 /** The other participant, the time, and the Join button of an open call. */
 export function ConsultationHeader({ consultation, below }) {
@@ -32,11 +33,18 @@ export function ConsultationHeader({ consultation, below }) {
             consultation={consultation}
             size="small"
             label={t('join.shortLabel')}
-            hideIcon={isNarrow}
+            icon={null}
           />
         )
       }
-      below={below}
+      below={
+        <>
+          {showsJoinButton && !isActionPermitted(consultation, 'join') && (
+            <JoinWindowNote consultation={consultation} />
+          )}
+          {below}
+        </>
+      }
     />
   );
 }

@@ -7,7 +7,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { isActionPermitted } from '../utils/consultationState';
 
 /** Opens the call. It is disabled offline and outside the join window. */
-export function JoinButton({ consultation, hideIcon = false, ...buttonProps }) {
+export function JoinButton({ consultation, ...buttonProps }) {
   const { t } = useTranslation('consultations');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -16,7 +16,7 @@ export function JoinButton({ consultation, hideIcon = false, ...buttonProps }) {
     <Button
       label={t('join.label')}
       aria-label={t('join.label')}
-      icon={hideIcon ? null : CONSULTATION_TYPE_ICONS[consultation.type]}
+      icon={CONSULTATION_TYPE_ICONS[consultation.type]}
       disabled={!isOnline || !isActionPermitted(consultation, 'join')}
       onPress={() =>
         navigation.navigate('Call', { consultationId: consultation.id })

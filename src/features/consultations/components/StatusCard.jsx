@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, IconTile, Notice, Row, Text } from '../../../components';
+import { Card, Column, IconTile, Row, Text } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { hasOpenCall, isActionPermitted } from '../utils/consultationState';
 import { STATUS_STYLES } from '../utils/statusStyles';
 import { DeadlineBadge } from './DeadlineBadge';
 
 /** Explains the current status, or why the consultation ended. `children` are its actions. */
 export function StatusCard({ consultation, children }) {
   const { t } = useTranslation('consultations');
-  const { formatDateTime, formatTime } = useFormatters();
+  const { formatZonedDateTime, formatZonedTime } = useFormatters();
   const { role } = useCurrentUser();
   const { status, endReason, holdExpiresAt, confirmationDeadline, closesAt } =
     consultation;
@@ -30,18 +29,10 @@ export function StatusCard({ consultation, children }) {
       <Text color="textMuted">
         {t(`explanations.${endReason ?? status}`, {
           context: role,
-          deadline: deadline && formatDateTime(deadline),
-          closingTime: formatTime(closesAt),
+          deadline: deadline && formatZonedDateTime(deadline),
+          closingTime: formatZonedTime(closesAt),
         })}
       </Text>
-      {hasOpenCall(consultation) &&
-        !isActionPermitted(consultation, 'join') && (
-          <Notice>
-            {t('join.opensAt', {
-              time: formatDateTime(consultation.joinOpensAt),
-            })}
-          </Notice>
-        )}
       {children}
     </Card>
   );

@@ -9,7 +9,7 @@ import { listTimelineEvents } from '../utils/consultationState';
 /** Every status that the consultation has had, oldest first. */
 export function StatusTimeline({ consultation }) {
   const { t } = useTranslation('consultations');
-  const { formatDayAndTime } = useFormatters();
+  const { formatZonedDateTime } = useFormatters();
   const styles = useStyles(createStyles);
   const events = listTimelineEvents(consultation);
 
@@ -32,7 +32,7 @@ export function StatusTimeline({ consultation }) {
                 {t(`timeline.${name}`)}
               </Text>
               <Text variant="caption" color="textMuted">
-                {formatDayAndTime(at)}
+                {formatZonedDateTime(at)}
               </Text>
             </Column>
           </Row>

@@ -85,11 +85,20 @@ describe('status', () => {
 });
 
 describe('joining', () => {
-  it('is disabled before the join window, whose start is stated', async () => {
-    await renderDetailsTab({ status: 'confirmed' });
+  it('is disabled before the join window', async () => {
+    await renderDetail({ status: 'confirmed' });
 
-    expect(screen.getByRole('button', { name: 'Join call' })).toBeDisabled();
-    expect(screen.getByText(/You can join from .*14:20/)).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Join call' }),
+    ).toBeDisabled();
+  });
+
+  it('states the start of the join window on the Messages tab', async () => {
+    await renderDetail({ status: 'confirmed' });
+
+    expect(
+      await screen.findByText('Join opens 10 min before the start.'),
+    ).toBeOnTheScreen();
   });
 
   it('is enabled by the refetch at staleAt', async () => {

@@ -12,7 +12,7 @@ const UNREAD_DOT_SIZE = 10;
 
 export function NotificationCard({ notification, onPress }) {
   const { t } = useTranslation('notifications');
-  const { formatDateTime, formatTimeAgo } = useFormatters();
+  const { formatZonedDateTime, formatTimeAgo } = useFormatters();
   const { role } = useCurrentUser();
   const styles = useStyles(createStyles);
   const { kind, isRead, consultationStart, createdAt } = notification;
@@ -41,7 +41,7 @@ export function NotificationCard({ notification, onPress }) {
             {consultationStart && (
               <Badge
                 icon={CalendarDays}
-                label={formatDateTime(consultationStart)}
+                label={formatZonedDateTime(consultationStart)}
               />
             )}
             <Text variant="micro" color="textMuted">

@@ -3,14 +3,14 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { VerificationBadge } from './VerificationBadge';
 
 export function DecisionSummary({ decision }) {
-  const { formatDateTime } = useFormatters();
+  const { formatZonedDateTime } = useFormatters();
 
   return (
     <Column gap="sm">
       <Row gap="sm" justify="space-between" wrap>
         <VerificationBadge status={decision.outcome} />
         <Text variant="caption" color="textMuted">
-          {formatDateTime(decision.createdAt)}
+          {formatZonedDateTime(decision.createdAt)}
         </Text>
       </Row>
       {decision.reason ? (
