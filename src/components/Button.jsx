@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLayoutSize } from './useLayoutSize';
 
 const VARIANT_COLORS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
@@ -17,7 +18,7 @@ const VARIANT_COLORS = {
   dangerGhost: { foreground: 'danger' },
 };
 
-/** A pill button. While `loading` it shows a spinner and ignores presses. */
+/** A pill button. While `loading` it shows a spinner and ignores presses. Large text displaces its `icon`. */
 export function Button({
   label,
   variant = 'primary',
@@ -29,6 +30,7 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const { isStacked } = useLayoutSize();
   const { foreground, background, border } = VARIANT_COLORS[variant];
 
   return (
@@ -48,7 +50,9 @@ export function Button({
       {...touchableProps}
     >
       {loading && <Spinner aria-hidden color={foreground} />}
-      {icon && !loading && <Icon icon={icon} size={18} color={foreground} />}
+      {icon && !loading && !isStacked && (
+        <Icon icon={icon} size={18} color={foreground} />
+      )}
       <Text
         variant={size === 'small' ? 'label' : 'body'}
         weight="semiBold"

@@ -7,15 +7,20 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { CalendarDay } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
 import { Card } from './Card';
 import { Row } from './Row';
 
 const MONDAY = 1;
+const DAYS_PER_WEEK = 7;
+const CARD_INSET = spacing.gutter + spacing.xs + 1;
+// In a narrower window the card spans the screen's gutters, so that each day is a full touch target.
+const MIN_WIDTH_WITH_GUTTERS =
+  DAYS_PER_WEEK * sizes.touchTarget + 2 * CARD_INSET;
 
 /** Returns the weeks that overlap the month, each as its seven days. */
 function listWeeks(monthStart) {
@@ -41,6 +46,7 @@ export function Calendar({
     startOfMonth(parseISO(minDate)),
   );
   const weeks = listWeeks(monthStart);
+  const isFullWidth = useWindowDimensions().width < MIN_WIDTH_WITH_GUTTERS;
 
   function renderDay(day) {
     const date = formatISO(day, { representation: 'date' });
@@ -58,7 +64,7 @@ export function Calendar({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isFullWidth && styles.fullWidth]}>
       <CalendarHeader
         monthStart={monthStart}
         weekdays={weeks[0]}
@@ -81,5 +87,11 @@ export function Calendar({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.none, padding: spacing.xs, paddingBottom: spacing.md },
+  fullWidth: {
+    marginHorizontal: -spacing.gutter,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
+  },
   cell: { flex: 1 },
 });

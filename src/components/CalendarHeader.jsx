@@ -67,6 +67,6 @@ export function CalendarHeader({
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, marginLeft: spacing.sm },
+  title: { flex: 1, marginLeft: spacing.md },
   weekday: { flex: 1, marginBottom: spacing.xs },
 });

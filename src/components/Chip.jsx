@@ -43,6 +43,7 @@ const createStyles = ({ colors }) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: 6,
+      paddingVertical: spacing.xs,
       paddingHorizontal: spacing.lg,
       borderWidth: 1,
       borderColor: colors.border,

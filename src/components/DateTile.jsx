@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatters } from '../hooks/useFormatters';
 import { COMPACT_MAX_FONT_SCALE, radii, spacing, useStyles } from '../theme';
 import { Text } from './Text';
 
@@ -8,8 +9,7 @@ import { Text } from './Text';
 export function DateTile({ date, muted = false }) {
   const { i18n } = useTranslation();
   const styles = useStyles(createStyles);
-  const localDate = new Date(date);
-  const month = localDate.toLocaleDateString(i18n.language, { month: 'short' });
+  const { formatPattern } = useFormatters();
   const color = muted ? 'textMuted' : 'accentText';
 
   return (
@@ -19,7 +19,7 @@ export function DateTile({ date, muted = false }) {
         color={color}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
-        {localDate.getDate()}
+        {formatPattern(date, 'd')}
       </Text>
       <Text
         variant="micro"
@@ -27,7 +27,7 @@ export function DateTile({ date, muted = false }) {
         color={color}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
-        {month.toLocaleUpperCase(i18n.language)}
+        {formatPattern(date, 'MMM').toLocaleUpperCase(i18n.language)}
       </Text>
     </View>
   );

@@ -1,8 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../theme';
-import { Icon } from './Icon';
+import { FirstLineIcon } from './FirstLineIcon';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -10,14 +8,15 @@ import { Text } from './Text';
 export function FieldError({ children }) {
   return (
     <Row gap="xs" align="flex-start">
-      <Icon icon={CircleAlert} size={14} color="danger" style={styles.icon} />
+      <FirstLineIcon
+        variant="caption"
+        icon={CircleAlert}
+        size={14}
+        color="danger"
+      />
       <Text role="alert" aria-live="polite" variant="caption" color="danger">
         {children}
       </Text>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  icon: { marginTop: spacing.xxs },
-});

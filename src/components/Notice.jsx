@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radii, spacing, tones, useTheme } from '../theme';
 import { Button } from './Button';
 import { Column } from './Column';
-import { Icon } from './Icon';
+import { FirstLineIcon } from './FirstLineIcon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { TONE_ICONS } from './toneIcons';
@@ -28,7 +28,12 @@ export function Notice({
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
       {...viewProps}
     >
-      <Icon icon={icon} size={18} color={foreground} />
+      <FirstLineIcon
+        variant="caption"
+        icon={icon}
+        size={18}
+        color={foreground}
+      />
       <Column gap="sm" flex={1}>
         <Text
           role={isAlert ? 'alert' : undefined}

@@ -11,7 +11,7 @@ export function SectionLabel({ children }) {
   const styles = useStyles(createStyles);
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" style={styles.row}>
       <View style={styles.dash} />
       <Text
         role="heading"
@@ -27,5 +27,6 @@ export function SectionLabel({ children }) {
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
+    row: { maxWidth: '100%' },
     dash: { width: 18, height: 1, backgroundColor: colors.accent },
   });

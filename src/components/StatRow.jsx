@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE } from '../theme';
 import { Column } from './Column';
-import { DetailRow } from './DetailRow';
 import { Divider } from './Divider';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -18,7 +17,12 @@ export function StatRow({ items }) {
     return (
       <Column gap="sm">
         {items.map(({ label, value }) => (
-          <DetailRow key={label} label={label} value={value} />
+          <Row key={label} accessible wrap gap="xs">
+            <Text color="textMuted">{label}</Text>
+            <Text weight="medium" style={styles.stackedValue}>
+              {value}
+            </Text>
+          </Row>
         ))}
       </Column>
     );
@@ -56,4 +60,5 @@ export function StatRow({ items }) {
 
 const styles = StyleSheet.create({
   item: { flexGrow: 1, flexShrink: 1, minWidth: '22%' },
+  stackedValue: { marginLeft: 'auto' },
 });

@@ -31,7 +31,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         typography[variant],
-        { color: colors[color], flexShrink: 1 },
+        { color: colors[color], flexShrink: 1, maxWidth: '100%' },
         weight && { fontFamily: fontFamilies[weight] },
         align && { textAlign: align },
         tabular && { fontVariant: ['tabular-nums'] },

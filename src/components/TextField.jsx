@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.field - 2,
-    paddingHorizontal: spacing.md,
+    padding: spacing.md,
     fontFamily: typography.input.fontFamily,
     fontSize: typography.input.fontSize,
     // The surrounding box draws the focus indicator.

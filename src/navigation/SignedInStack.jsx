@@ -1,4 +1,4 @@
-import { QueryBoundary, Screen } from '../components';
+import { QueryBoundary, Screen, StartupIndicator } from '../components';
 import { AppLockGate } from '../features/settings';
 import { useCurrentUserQuery } from '../hooks/useCurrentUser';
 import { useLanguageSync } from '../hooks/useLanguageSync';
@@ -20,7 +20,7 @@ export function SignedInStack() {
   if (!userQuery.data) {
     return (
       <Screen scroll={false} offlineBanner={false}>
-        <QueryBoundary query={userQuery} />
+        <QueryBoundary query={userQuery} skeleton={<StartupIndicator />} />
       </Screen>
     );
   }

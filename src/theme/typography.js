@@ -4,7 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_600SemiBold_Italic } from '@expo-google-fonts/inter/600SemiBold_Italic';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 
-/** The argument for expo-font's `useFonts`. */
+/** The argument for expo-font's `loadAsync`. */
 export const fontAssets = {
   Inter_400Regular,
   Inter_500Medium,

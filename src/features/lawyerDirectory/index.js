@@ -3,7 +3,6 @@ import { LawyerProfileScreen } from './screens/LawyerProfileScreen';
 
 export {
   getLawyerQueryKey,
-  getSlotsQueryKey,
   useLawyerQuery,
   useSlotsQuery,
 } from './hooks/useLawyerQueries';

@@ -7,7 +7,6 @@ export { ProfileFacts } from './components/ProfileFacts';
 export { ProfilePhotoCard } from './components/ProfilePhotoCard';
 export { RegistrationFields } from './components/RegistrationFields';
 export {
-  LAWYER_PROFILE_QUERY_KEY,
   useLawyerProfileMutation,
   useLawyerProfileQuery,
   useUpdateLawyerProfile,

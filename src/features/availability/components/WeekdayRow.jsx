@@ -1,18 +1,25 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton, Row, Text, Touchable } from '../../../components';
 import { radii, sizes, spacing, useStyles } from '../../../theme';
 import { formatHours } from '../utils/blocks';
 
+const WEEKDAY_WIDTH = 40;
+
 export function WeekdayRow({ names, blocks, disabled, onAdd, onEdit }) {
   const { t } = useTranslation('availability');
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Row gap="xs" style={styles.row}>
-      <Text aria-label={names.long} weight="semiBold" style={styles.weekday}>
+      <Text
+        aria-label={names.long}
+        weight="semiBold"
+        style={{ minWidth: WEEKDAY_WIDTH * fontScale }}
+      >
         {names.short}
       </Text>
       <View style={styles.blocks}>
@@ -54,12 +61,12 @@ export function WeekdayRow({ names, blocks, disabled, onAdd, onEdit }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     row: { paddingVertical: spacing.sm, marginRight: -spacing.md },
-    weekday: { minWidth: 40 },
     blocks: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
     // The hours stay readable while editing is disabled.
     touchTarget: {
       minHeight: sizes.touchTarget,
       justifyContent: 'center',
+      paddingVertical: spacing.xxs,
       opacity: 1,
     },
     block: {

@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, IconTile, Text, Touchable } from '../../../components';
+import {
+  Column,
+  IconTile,
+  Text,
+  Touchable,
+  useLayoutSize,
+} from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { sizes, spacing } from '../../../theme';
 import { getFileIcon } from '../utils/fileTypes';
@@ -21,6 +27,7 @@ export function DocumentLink({
 }) {
   const { t } = useTranslation('documents');
   const { formatFileSize } = useFormatters();
+  const { isStacked } = useLayoutSize();
   const navigation = useNavigation();
 
   return (
@@ -28,10 +35,12 @@ export function DocumentLink({
       onPress={() => navigation.navigate('Document', { document })}
       style={[styles.link, style]}
     >
-      <IconTile
-        icon={getFileIcon(document)}
-        tone={document.name === null ? 'neutral' : 'accent'}
-      />
+      {!isStacked && (
+        <IconTile
+          icon={getFileIcon(document)}
+          tone={document.name === null ? 'neutral' : 'accent'}
+        />
+      )}
       <Column gap="none" style={styles.text}>
         <Text weight="semiBold" color={color} numberOfLines={2}>
           {document.name ?? t('locked')}

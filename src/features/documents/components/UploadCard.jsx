@@ -13,6 +13,7 @@ import {
   ProgressBar,
   Row,
   Text,
+  useLayoutSize,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
@@ -22,16 +23,19 @@ import { getFileIcon } from '../utils/fileTypes';
 export function UploadCard({ upload, onCancel, onRetry }) {
   const { t } = useTranslation('documents');
   const { formatFileSize } = useFormatters();
+  const { isStacked } = useLayoutSize();
   const { file, progress, errorCode } = upload;
   const isConsultationClosed = errorCode === 'action_not_permitted';
 
   return (
     <Card style={styles.card}>
       <Row>
-        <IconTile
-          icon={getFileIcon(file)}
-          tone={errorCode ? 'danger' : 'accent'}
-        />
+        {!isStacked && (
+          <IconTile
+            icon={getFileIcon(file)}
+            tone={errorCode ? 'danger' : 'accent'}
+          />
+        )}
         <Column gap="none" flex={1}>
           <Text weight="semiBold" numberOfLines={1} ellipsizeMode="middle">
             {file.name}

@@ -29,7 +29,7 @@ export function UploadList({ consultation, onConsultationStale }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
+  list: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   content: {
     gap: spacing.sm,
     paddingTop: spacing.xs,

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { QueryBoundary, Screen, SkeletonList } from '../../../components';
+import { QueryBoundary, Screen, StartupIndicator } from '../../../components';
 import { createKeyring } from '../../../crypto/keyring';
 import { useSocketEvent } from '../../../hooks/useSocketEvent';
 import { useAccountKeysQuery } from '../hooks/useAccountKeys';
@@ -32,8 +32,8 @@ export function EncryptionGate({ signOutButton, children }) {
   if (!keyPairs || !isLoaded) {
     return (
       <Screen scroll={false} offlineBanner={false}>
-        <QueryBoundary query={accountKeysQuery}>
-          {() => <SkeletonList />}
+        <QueryBoundary query={accountKeysQuery} skeleton={<StartupIndicator />}>
+          {() => <StartupIndicator />}
         </QueryBoundary>
       </Screen>
     );

@@ -1,8 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { createConsultation } from '../../../../test/consultationFixtures';
-import { mockApi } from '../../../../test/mockApi';
+import {
+  createConsultation,
+  mockConsultationLists,
+} from '../../../../test/consultationFixtures';
 import { renderScreen } from '../../../../test/renderScreen';
 import { triageScreens } from '../../triage';
 import { HomeScreen } from './HomeScreen';
@@ -10,9 +12,7 @@ import { HomeScreen } from './HomeScreen';
 const ISSUE = "My landlord wants me out and won't return my deposit";
 
 function renderHome({ consultations = [] } = {}) {
-  mockApi
-    .onGet('/consultations')
-    .reply(200, { results: consultations, next: null });
+  mockConsultationLists({ accepted: consultations });
   return renderScreen(HomeScreen, { screens: triageScreens });
 }
 

@@ -9,6 +9,7 @@ import {
   Divider,
   Row,
   Text,
+  useLayoutSize,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { FeeRow } from './FeeRow';
@@ -16,20 +17,22 @@ import { FeeRow } from './FeeRow';
 export const LawyerCard = memo(function LawyerCard({ lawyer, onOpen }) {
   const { t } = useTranslation('lawyerDirectory');
   const { formatLanguage, formatLawyerName } = useFormatters();
+  const { isStacked } = useLayoutSize();
+  const Identity = isStacked ? Column : Row;
   const areaNames = lawyer.areas.map(area =>
     t(`domain:areas.${area}.shortName`),
   );
 
   return (
     <Card onPress={() => onOpen(lawyer.id)}>
-      <Row>
+      <Identity>
         <Avatar
           name={lawyer.displayName}
           photoUrl={lawyer.photoUrl}
           online={lawyer.online}
           size={56}
         />
-        <Column gap="none" flex={1}>
+        <Column gap="none" flex={isStacked ? undefined : 1}>
           <Row gap="xxs" justify="space-between" wrap>
             <Text testID="lawyer-name" variant="subtitle">
               {formatLawyerName(lawyer.displayName)}
@@ -44,7 +47,7 @@ export const LawyerCard = memo(function LawyerCard({ lawyer, onOpen }) {
             {lawyer.city} · {lawyer.languages.map(formatLanguage).join(', ')}
           </Text>
         </Column>
-      </Row>
+      </Identity>
       <Divider />
       <FeeRow fees={lawyer.fees} />
     </Card>

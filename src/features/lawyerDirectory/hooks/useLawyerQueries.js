@@ -8,7 +8,7 @@ import {
 
 export const LAWYER_LISTS_QUERY_KEY = ['lawyers', 'list'];
 export const getLawyerQueryKey = lawyerId => ['lawyers', 'detail', lawyerId];
-export const getSlotsQueryKey = lawyerId => ['lawyers', 'slots', lawyerId];
+const getSlotsQueryKey = lawyerId => ['lawyers', 'slots', lawyerId];
 
 export function useLawyersQuery(filters) {
   return useQuery({

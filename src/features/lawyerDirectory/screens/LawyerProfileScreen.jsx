@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../../api/errors';
 import {
   Column,
+  DetailCardSkeleton,
   EmptyState,
   QueryBoundary,
   Screen,
   ScreenHeader,
   Skeleton,
-  SkeletonList,
 } from '../../../components';
 import { radii } from '../../../theme';
 import { LawyerActions } from '../components/LawyerActions';
@@ -25,7 +25,7 @@ function ProfileSkeleton() {
         <Skeleton width={200} height={28} />
         <Skeleton width={160} height={22} />
       </Column>
-      <SkeletonList count={3} leading="none" />
+      <DetailCardSkeleton rowCount={6} />
     </Column>
   );
 }

@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryScreen, Screen, ScreenHeader } from '../../../components';
+import {
+  Button,
+  DetailCardSkeleton,
+  QueryScreen,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+} from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { radii } from '../../../theme';
 import { PaymentSummary } from '../components/PaymentSummary';
 import { RefundAction } from '../components/RefundAction';
 import { usePaymentQuery } from '../hooks/usePayments';
@@ -12,7 +20,16 @@ export function PaymentSummaryScreen({ route, navigation }) {
   const query = usePaymentQuery(route.params.paymentId);
 
   return (
-    <QueryScreen query={query} title={t('summary.title')}>
+    <QueryScreen
+      query={query}
+      title={t('summary.title')}
+      skeleton={
+        <>
+          <Skeleton height={124} radius={radii.card} />
+          <DetailCardSkeleton rowCount={6} />
+        </>
+      }
+    >
       {payment => (
         <Screen
           header={<ScreenHeader title={t('summary.title')} />}

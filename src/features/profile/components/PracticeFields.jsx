@@ -4,15 +4,11 @@ import Scale from 'lucide-react-native/icons/scale';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Column,
-  FormTextField,
-  QueryBoundary,
-  SkeletonList,
-} from '../../../components';
+import { Column, FormTextField, QueryBoundary } from '../../../components';
 import { AREAS } from '../../../config/areas';
 import { AREA_ICONS } from '../../../config/icons';
 import { useProfileChoicesQuery } from '../hooks/useProfileChoicesQuery';
+import { FieldsSkeleton } from './FieldsSkeleton';
 import { FormSelectField } from './FormSelectField';
 
 /** The fields of `practiceSchema`. */
@@ -29,7 +25,7 @@ export function PracticeFields({ control }) {
     <QueryBoundary
       compact
       query={choicesQuery}
-      skeleton={<SkeletonList count={3} leading="none" />}
+      skeleton={<FieldsSkeleton count={4} />}
     >
       {({ cities, languages }) => (
         <Column gap="lg">

@@ -8,10 +8,10 @@ import {
   Column,
   FormTextField,
   QueryBoundary,
-  SkeletonList,
   WheelPickerSheet,
 } from '../../../components';
 import { useProfileChoicesQuery } from '../hooks/useProfileChoicesQuery';
+import { FieldsSkeleton } from './FieldsSkeleton';
 import { FormSelectField } from './FormSelectField';
 
 const MIN_ADMITTED_YEAR = 1950;
@@ -36,7 +36,7 @@ export function RegistrationFields({ control }) {
     <QueryBoundary
       compact
       query={choicesQuery}
-      skeleton={<SkeletonList count={3} leading="none" />}
+      skeleton={<FieldsSkeleton count={3} />}
     >
       {({ barAssociations }) => (
         <Column gap="lg">

@@ -7,7 +7,7 @@ import {
   uploadProfilePhoto,
 } from '../api/profileApi';
 
-export const LAWYER_PROFILE_QUERY_KEY = ['lawyerProfile'];
+const LAWYER_PROFILE_QUERY_KEY = ['lawyerProfile'];
 
 /** The signed-in lawyer's own profile. */
 export function useLawyerProfileQuery() {

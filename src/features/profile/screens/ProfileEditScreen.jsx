@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '../../../components';
+import { QueryScreen, SkeletonList } from '../../../components';
+import { FieldsSkeleton } from '../components/FieldsSkeleton';
 import { ProfileEditor } from '../components/ProfileEditor';
 import { useLawyerProfileQuery } from '../hooks/useLawyerProfile';
 
@@ -9,7 +10,16 @@ export function ProfileEditScreen() {
   const profileQuery = useLawyerProfileQuery();
 
   return (
-    <QueryScreen query={profileQuery} title={t('edit.title')}>
+    <QueryScreen
+      query={profileQuery}
+      title={t('edit.title')}
+      skeleton={
+        <>
+          <SkeletonList count={1} />
+          <FieldsSkeleton count={4} />
+        </>
+      }
+    >
       {profile => <ProfileEditor profile={profile} />}
     </QueryScreen>
   );

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, Icon, Row, Section, Text } from '../../../components';
-import { spacing } from '../../../theme';
+import { Card, FirstLineIcon, Row, Section, Text } from '../../../components';
 
 /** A labelled card of short statements, each with the same leading icon. */
 export function FactList({ label, icon, iconColor, facts }) {
@@ -10,7 +9,12 @@ export function FactList({ label, icon, iconColor, facts }) {
       <Card>
         {facts.map(fact => (
           <Row key={fact} align="flex-start">
-            <Icon icon={icon} size={18} color={iconColor} style={styles.icon} />
+            <FirstLineIcon
+              variant="label"
+              icon={icon}
+              size={18}
+              color={iconColor}
+            />
             <Text variant="label" weight="regular" style={styles.text}>
               {fact}
             </Text>
@@ -22,6 +26,5 @@ export function FactList({ label, icon, iconColor, facts }) {
 }
 
 const styles = StyleSheet.create({
-  icon: { marginTop: spacing.xxs },
   text: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import {
   Button,
@@ -20,10 +20,14 @@ import {
   MIN_ISSUE_LENGTH,
 } from '../utils/issueText';
 
+const MIN_INPUT_HEIGHT = 180;
+const MAX_INPUT_HEIGHT = 280;
+
 /** The description field and Classify. It has no `maxLength`, which would cut a pasted text without a word. */
 export function IssueForm({ text, onChangeText, draftId, onSaved, autoFocus }) {
   const { t } = useTranslation('triage');
   const { formatNumber } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const { classifyText, isPending } = useClassifyIssue({ draftId, onSaved });
   const [wasRejected, setWasRejected] = useState(false);
   const lengthError = getIssueLengthError(text);
@@ -55,7 +59,10 @@ export function IssueForm({ text, onChangeText, draftId, onSaved, autoFocus }) {
         value={text}
         onChangeText={onChangeText}
         error={showsError ? t(`form.${lengthError}`, lengths) : undefined}
-        inputStyle={styles.input}
+        inputStyle={{
+          minHeight: MIN_INPUT_HEIGHT * fontScale,
+          maxHeight: MAX_INPUT_HEIGHT * fontScale,
+        }}
         footer={
           <>
             <Row gap="xs">
@@ -82,7 +89,3 @@ export function IssueForm({ text, onChangeText, draftId, onSaved, autoFocus }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { minHeight: 180, maxHeight: 280 },
-});

@@ -6,11 +6,13 @@ import {
   ButtonRow,
   Card,
   Checkbox,
+  DetailCardSkeleton,
   FooterNote,
   Notice,
   QueryBoundary,
   Screen,
   ScreenHeader,
+  SkeletonList,
   useSheet,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -74,7 +76,15 @@ export function ApplicationReviewScreen({ route }) {
       footer={footer}
       onRefresh={applicationQuery.refetch}
     >
-      <QueryBoundary query={applicationQuery}>
+      <QueryBoundary
+        query={applicationQuery}
+        skeleton={
+          <>
+            <SkeletonList count={1} />
+            <DetailCardSkeleton rowCount={3} />
+          </>
+        }
+      >
         {({ files, version, isRevocable }) => (
           <ApplicationDetails application={application}>
             {isSubmitted && hasAllFiles(files) && (
@@ -95,6 +105,7 @@ export function ApplicationReviewScreen({ route }) {
               <Button
                 variant="dangerOutline"
                 label={t('revoke.action')}
+                disabled={!isOnline}
                 onPress={() => startDecision('revoke')}
               />
             )}

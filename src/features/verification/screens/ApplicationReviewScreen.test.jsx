@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createLawyer } from '../../../../test/lawyerFixtures';
@@ -92,6 +93,14 @@ it('revokes a verification with the typed reason', async () => {
   expect(listDecisionRequests()).toMatchObject([
     [`${APPLICATION_PATH}/revoke`, { reason: 'Left the bar' }],
   ]);
+});
+
+it('disables Revoke offline', async () => {
+  await renderReview({ verification: 'verified', isRevocable: true });
+
+  await act(() => onlineManager.setOnline(false));
+
+  expect(getButton('Revoke verification')).toBeDisabled();
 });
 
 it('opens a document without a second logged request', async () => {
