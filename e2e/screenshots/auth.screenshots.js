@@ -12,6 +12,7 @@ import {
   createAccount,
   expect,
   SERVER_URL,
+  suspendRequests,
   t,
   test,
 } from '../support';
@@ -107,4 +108,14 @@ test('sign-in states', { tag: '@state' }, async ({ openDevice }) => {
 
   await page.context().setOffline(true);
   await captureScreen(page, 'auth-sign-in-offline');
+});
+
+test('legal document loading', { tag: '@state' }, async ({ openDevice }) => {
+  const page = await openDevice();
+  await getButton(page, 'auth:signUp.title').click();
+  await suspendRequests(page, '/legal/terms*');
+
+  await page.getByRole('button', { name: t('auth:legal.terms') }).click();
+
+  await captureScreen(page, 'auth-terms-loading');
 });

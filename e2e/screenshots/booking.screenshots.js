@@ -38,7 +38,7 @@ test('book and pay', async ({ openDevice }) => {
   page = await openDevice({ account: client });
   await openBookingAgain(page, { client, lawyer });
   await selectDay(page, 3);
-  await getSlots(page).nth(2).click();
+  await page.getByRole('radio', { name: '14:30' }).click();
   await captureScreen(page, 'booking-slot');
 
   await clickButton('common:continue');

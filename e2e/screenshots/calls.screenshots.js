@@ -10,19 +10,21 @@ import {
   startScheduledCall,
 } from '../steps/calls';
 import { advanceConsultationClock } from '../steps/consultations';
+import { openSettings } from '../steps/settings';
 import {
   captureScreen,
   createAccount,
   createConsultation,
+  expect,
   failRequests,
   requestApi,
   suspendRequests,
   t,
   test,
 } from '../support';
-import { getProjectLanguage } from '../support/translate';
 
 const JOINS_PATH = '/consultations/*/call-joins';
+const LAST_NAMES = ['Soylu', 'Karaosmanoğlu', 'Yurdakul'];
 
 async function captureWithText(page, textKey, name) {
   await page
@@ -46,7 +48,8 @@ async function openClientLobby(
 
 /** The projects share a database, and the directory needs a unique name. */
 function getLawyerName(firstName) {
-  return `${firstName} ${{ en: 'Soylu', tr: 'Karaosmanoğlu' }[getProjectLanguage()]}`;
+  const { config, project } = test.info();
+  return `${firstName} ${LAST_NAMES[config.projects.indexOf(project)]}`;
 }
 
 test('video call', async ({ openDevice }) => {
@@ -163,6 +166,31 @@ test('instant request', async ({ openDevice }) => {
     clientPage,
     'unanswered.expired.title',
     'instant-unanswered',
+  );
+});
+
+test('instant request over the app lock', async ({ openDevice }) => {
+  const { clientPage, lawyerPage } = await prepareInstantCall(
+    openDevice,
+    getLawyerName('Defne'),
+  );
+  await openSettings(lawyerPage);
+  lawyerPage.once('dialog', dialog => dialog.accept());
+  await lawyerPage
+    .getByRole('switch', { name: t('settings:appLock.title') })
+    .click();
+  await expect(
+    lawyerPage.getByRole('switch', { name: t('settings:appLock.title') }),
+  ).toBeChecked();
+  await lawyerPage.goto('/');
+  await getButton(lawyerPage, 'settings:appLock.unlock').waitFor();
+
+  await payForInstantCall(clientPage);
+
+  await captureWithText(
+    lawyerPage,
+    'request.unlockToAnswer',
+    'instant-incoming-locked',
   );
 });
 

@@ -19,6 +19,8 @@ import {
 } from '../support';
 
 const LIST_PATH = '/consultations/*/documents';
+// Chromium's PDF viewer emits no event when it has drawn a page.
+const VIEWER_START_DURATION_MS = 2500;
 const WORD_FILE = {
   name: 'Depozitonun iadesi için ihtarname taslağı (son hâli).docx',
   mimeType: 'application/msword',
@@ -54,6 +56,7 @@ test('list and viewer', async ({ openDevice }) => {
   })) {
     await uploadDocument(page, file);
     await openDocument(page, file.name);
+    await page.waitForTimeout(VIEWER_START_DURATION_MS);
     await captureScreen(page, `documents-viewer-${type}`);
     await closeDocument(page);
   }

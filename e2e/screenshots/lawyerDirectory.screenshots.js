@@ -1,10 +1,18 @@
 import { getButton } from '../steps/auth';
 import {
+  filterByCity,
   getLawyerCard,
   openLawyerList,
   selectSearchedOption,
 } from '../steps/lawyerDirectory';
-import { captureScreen, createAccount, t, test } from '../support';
+import {
+  captureScreen,
+  createAccount,
+  requestApi,
+  SERVER_URL,
+  t,
+  test,
+} from '../support';
 
 test('list, filters and profile', async ({ openDevice }) => {
   const page = await openDevice({ account: await createAccount('client') });
@@ -62,4 +70,38 @@ test('long name and large fees', async ({ openDevice }) => {
   await captureScreen(page, 'lawyerDirectory-profile-offline');
   await getButton(page, 'common:back').click();
   await captureScreen(page, 'lawyerDirectory-list-offline');
+});
+
+test('unlisted lawyer', async ({ openDevice }) => {
+  const lawyer = await createAccount('lawyer', {
+    fullName: 'Sinan Erdem',
+    city: 'Sinop',
+    areas: ['tax'],
+  });
+  const page = await openDevice({ account: await createAccount('client') });
+  await openLawyerList(page, 'tax');
+  await filterByCity(page, 'Sinop');
+  await getLawyerCard(page, lawyer.fullName).waitFor();
+
+  // A change of name returns the profile to the verifiers' queue.
+  await requestApi('PATCH', '/me/lawyer-profile', {
+    account: lawyer,
+    body: { displayName: 'Sinan Erdem Kaya' },
+  });
+  await getLawyerCard(page, lawyer.fullName).click();
+
+  await page.getByText(t('lawyerDirectory:unlisted.title')).waitFor();
+  await captureScreen(page, 'lawyerDirectory-profile-unlisted');
+});
+
+test('area without lawyers', { tag: '@state' }, async ({ openDevice }) => {
+  const page = await openDevice({ account: await createAccount('client') });
+  await page.route(`${SERVER_URL}/lawyers*`, route =>
+    route.fulfill({ json: [] }),
+  );
+
+  await openLawyerList(page, 'tax');
+
+  await page.getByText(t('lawyerDirectory:emptyArea.title')).waitFor();
+  await captureScreen(page, 'lawyerDirectory-list-no-lawyers');
 });

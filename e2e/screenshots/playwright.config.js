@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../../playwright.config';
 
+// Loading, empty, error and offline states are captured in English only.
+const STATE_TAG = /@state/;
+const { launchOptions } = baseConfig.use;
+
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
@@ -10,12 +14,23 @@ export default defineConfig({
     { name: 'en-light-390' },
     {
       name: 'tr-dark-320',
-      // Loading, empty, error and offline states are captured in English only.
-      grepInvert: /@state/,
+      grepInvert: STATE_TAG,
       use: {
         locale: 'tr-TR',
         colorScheme: 'dark',
         viewport: { width: 320, height: 690 },
+      },
+    },
+    {
+      name: 'tr-light-390-large-text',
+      grepInvert: STATE_TAG,
+      use: {
+        locale: 'tr-TR',
+        // Twice the default font size, which the preview applies as a font scale of 2.
+        launchOptions: {
+          ...launchOptions,
+          args: [...launchOptions.args, '--blink-settings=defaultFontSize=32'],
+        },
       },
     },
   ],

@@ -21,4 +21,9 @@ test('edit profile', async ({ openDevice }) => {
   await getField(page, 'profile:fields.displayName').fill('Aylin Demir');
   await getButton(page, 'common:save').click();
   await captureScreen(page, 'profile-newVerification');
+
+  await getButton(page, 'common:cancel').click();
+  await getButton(page, 'common:back').click();
+  await page.getByText(t('common:unsavedChanges.title')).waitFor();
+  await captureScreen(page, 'profile-unsaved-changes');
 });

@@ -1,6 +1,6 @@
 import { getButton } from '../steps/auth';
 import { openAvailability } from '../steps/availability';
-import { openConsultationList } from '../steps/consultations';
+import { openConsultationList, openDetailTab } from '../steps/consultations';
 import {
   getLawyerCard,
   openBooking,
@@ -10,7 +10,14 @@ import { openNotifications } from '../steps/notifications';
 import { openPayments } from '../steps/payments';
 import { openSettings } from '../steps/settings';
 import { openDecisions } from '../steps/verification';
-import { captureScreen, createAccount, SERVER_URL, t, test } from '../support';
+import {
+  captureScreen,
+  createAccount,
+  createConsultation,
+  SERVER_URL,
+  t,
+  test,
+} from '../support';
 
 // A role's screens open in order, in one app start. `backCount` presses of Back follow a screen.
 const SCREENS_BY_ROLE = {
@@ -169,19 +176,95 @@ for (const [role, screens] of Object.entries(SCREENS_BY_ROLE)) {
   );
 }
 
+// These screens share a query with a screen above, so each needs an app start of its own.
+const SEPARATE_SCREENS = [
+  { name: 'startup', apiPath: '/me', role: 'client' },
+  {
+    name: 'encryption-keys',
+    apiPath: '/me/keys',
+    role: 'client',
+    hasKey: false,
+  },
+  {
+    name: 'consultations-detail',
+    apiPath: '/consultations/*',
+    role: 'client',
+    openScreen: page => page.goto(`/consultations/${crypto.randomUUID()}`),
+  },
+  {
+    name: 'booking-reschedule',
+    apiPath: '/lawyers/*/slots',
+    role: 'client',
+    async openScreen(page, client) {
+      await openDetails(page, client);
+      await page
+        .getByRole('button', { name: t('consultations:reschedule.label') })
+        .click();
+    },
+  },
+  {
+    name: 'payments-summary',
+    apiPath: '/payments/*',
+    role: 'client',
+    async openScreen(page, client) {
+      await openDetails(page, client);
+      await page
+        .getByRole('button', { name: t('payments:states.authorized.label') })
+        .click();
+    },
+  },
+  {
+    name: 'profile-edit',
+    apiPath: '/me/lawyer-profile',
+    role: 'lawyer',
+    openScreen: page => openSettings(page, 'settings:profile'),
+  },
+];
+
+/** Opens the Details tab of a new confirmed consultation of `client`. */
+async function openDetails(page, client) {
+  const { id } = await createConsultation({
+    client,
+    lawyer: await createAccount('lawyer'),
+    startsInMinutes: 4000,
+  });
+  await page.goto(`/consultations/${id}`);
+  await openDetailTab(page, 'details');
+}
+
+for (const screen of SEPARATE_SCREENS) {
+  test(
+    `loading and error states of ${screen.name}`,
+    { tag: '@state' },
+    async ({ openDevice }) => {
+      const account = await createAccount(screen.role);
+      let startFailure;
+      const page = await openDevice({
+        account,
+        hasKey: screen.hasKey,
+        beforeLoad: async newPage => {
+          startFailure = await suspendUntilFailure(newPage, screen.apiPath);
+        },
+      });
+
+      await screen.openScreen?.(page, account);
+
+      await captureQueryStates(page, screen, startFailure);
+    },
+  );
+}
+
 test(
-  'loading and error states of a consultation link',
+  'offline with nothing cached',
   { tag: '@state' },
   async ({ openDevice }) => {
-    const screen = {
-      name: 'consultations-detail',
-      apiPath: '/consultations/*',
-    };
     const page = await openDevice({ account: await createAccount('client') });
-    const startFailure = await suspendUntilFailure(page, screen.apiPath);
+    await openSettings(page);
+    await page.context().setOffline(true);
 
-    await page.goto(`/consultations/${crypto.randomUUID()}`);
+    await openPayments(page);
 
-    await captureQueryStates(page, screen, startFailure);
+    await page.getByText(t('common:offline.message')).waitFor();
+    await captureScreen(page, 'payments-list-offline-uncached');
   },
 );

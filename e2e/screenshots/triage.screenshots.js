@@ -3,6 +3,7 @@ import { deleteOpenIssue, describeIssue } from '../steps/triage';
 import {
   captureScreen,
   createAccount,
+  expect,
   getProjectLanguage,
   t,
   test,
@@ -39,6 +40,9 @@ test('result', async () => {
   await captureScreen(page, 'triage-result-picker');
   await page.getByRole('combobox').selectOption('immigration');
   await getButton(page, 'common:done').click();
+  await expect(
+    page.getByRole('heading', { name: t('triage:result.chosenArea') }),
+  ).toBeInViewport();
   await captureScreen(page, 'triage-result-chosen');
 
   await getButton(page, 'common:edit').scrollIntoViewIfNeeded();

@@ -1,4 +1,5 @@
 import { getButton, getField } from '../steps/auth';
+import { openConsultation } from '../steps/consultations';
 import { getLawyerCard } from '../steps/lawyerDirectory';
 import {
   fillPracticeStep,
@@ -12,6 +13,7 @@ import {
 import {
   captureScreen,
   createAccount,
+  createConsultation,
   requestApi,
   SERVER_URL,
   t,
@@ -97,6 +99,41 @@ test('verifier', async ({ openDevice }) => {
   await getField(page, 'verification:decisions.search').fill('zzz');
   await page.getByText(t('common:noResults')).waitFor();
   await captureScreen(page, 'verification-decisions-noMatch');
+});
+
+test('revocation', async ({ openDevice }) => {
+  const client = await createAccount('client');
+  const lawyer = await createAccount('lawyer', {
+    fullName: 'Kerem Uysal',
+    verification: 'submitted',
+  });
+  await decideApplication(lawyer, 'approve');
+  await createConsultation({ client, lawyer, startsInMinutes: 4000 });
+  const page = await openDevice({ account: await createAccount('verifier') });
+  await openDecisions(page);
+  await getLawyerCard(page, lawyer.fullName).first().click();
+  await getButton(page, 'verification:revoke.action').waitFor();
+  await captureScreen(page, 'verification-review-verified');
+
+  await getButton(page, 'verification:revoke.action').click();
+  await getButton(page, 'verification:reasons.notRegistered.label').click();
+  await captureScreen(page, 'verification-revoke');
+  await getButton(page, 'verification:revoke.confirm').click();
+  await page
+    .getByText(t('verification:badges.revoked'), { exact: true })
+    .filter({ visible: true })
+    .first()
+    .waitFor();
+  await captureScreen(page, 'verification-decisions-revoked');
+
+  const lawyerPage = await openDevice({ account: lawyer });
+  await openSetupStep(lawyerPage, 'correction');
+  await getButton(lawyerPage, 'verification:application.correct').waitFor();
+  await captureScreen(lawyerPage, 'verification-status-revoked');
+
+  const clientPage = await openDevice({ account: client });
+  await openConsultation(clientPage, lawyer.fullName, 'past');
+  await captureScreen(clientPage, 'consultations-detail-revoked');
 });
 
 test('empty lists', { tag: '@state' }, async ({ openDevice }) => {

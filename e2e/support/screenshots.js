@@ -4,6 +4,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { ROOT_DIRECTORY, SERVER_URL } from './environment';
+import { findSmallTouchTargets } from './findSmallTouchTargets';
+import { findTextDefects } from './findTextDefects';
 
 const TRANSITION_DURATION_MS = 450;
 const SERIOUS_IMPACTS = ['serious', 'critical'];
@@ -11,6 +13,8 @@ const SERIOUS_IMPACTS = ['serious', 'critical'];
 async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // react-native-web removes the role of a modal that another one covers.
+    .exclude('[aria-modal]:not([role])')
     .options({ resultTypes: ['violations'], iframes: false })
     .analyze();
   return violations
@@ -20,7 +24,7 @@ async function findSeriousViolations(page) {
     );
 }
 
-/** Saves screenshots/<project>/<name>.png and checks the screen with axe. */
+/** Saves screenshots/<project>/<name>.png and checks the screen's accessibility, text layout and touch targets. */
 export async function captureScreen(page, name) {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
   await page.screenshot({
@@ -32,6 +36,8 @@ export async function captureScreen(page, name) {
     ),
   });
   expect.soft(await findSeriousViolations(page), name).toEqual([]);
+  expect.soft(await page.evaluate(findTextDefects), name).toEqual([]);
+  expect.soft(await page.evaluate(findSmallTouchTargets), name).toEqual([]);
 }
 
 /** Leaves the requests that match the glob `apiPath` unanswered, for a loading state. */
