@@ -1,7 +1,9 @@
 from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
+from django.core.exceptions import ValidationError
 from rest_framework import pagination
+from rest_framework.exceptions import NotFound
 from rest_framework.response import Response
 
 
@@ -10,6 +12,13 @@ class CursorPagination(pagination.CursorPagination):
 
     ordering: str | tuple[str, ...] = "-created_at"
     page_size = 50
+
+    def paginate_queryset(self, *args: Any, **kwargs: Any) -> list[Any] | None:
+        try:
+            return super().paginate_queryset(*args, **kwargs)
+        except ValidationError:
+            # DRF passes the cursor's position to the query without validating it.
+            raise NotFound(self.invalid_cursor_message) from None
 
     def get_next_cursor(self) -> str | None:
         next_link = self.get_next_link()
