@@ -1,7 +1,6 @@
 """Fixed-window rate limits, counted in Redis so that all server processes share them."""
 
 import logging
-from contextlib import suppress
 from functools import cache
 from typing import TYPE_CHECKING
 
@@ -39,11 +38,6 @@ def enforce_rate_limit(*, scope: str, identifier: str) -> None:
         return
     if count > max_count:
         raise Throttled(wait=remaining_seconds)
-
-
-def reset_rate_limit(*, scope: str, identifier: str) -> None:
-    with suppress(RedisError):
-        _get_redis_client(settings.REDIS_URL).delete(_get_counter_key(scope, identifier))
 
 
 def _get_counter_key(scope: str, identifier: str) -> str:

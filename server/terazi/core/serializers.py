@@ -29,10 +29,6 @@ class CamelCaseSerializer(serializers.Serializer):
         return form_data
 
 
-class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer):
-    pass
-
-
 def validate_input(
     serializer_class: type[serializers.Serializer], data: Any, **serializer_options: Any
 ) -> dict[str, Any]:
