@@ -60,11 +60,12 @@ def published_events(monkeypatch):
     """Record socket events instead of sending them. `data` is as the app would parse it."""
     recorded_events = []
 
-    async def record_event(*, user_ids, event_type, data):
-        parsed_data = orjson.loads(serialize_json(data))
-        recorded_events.append(PublishedEvent(set(user_ids), event_type, parsed_data))
+    async def record_events(sent_events):
+        for event in sent_events:
+            data = orjson.loads(serialize_json(event.data))
+            recorded_events.append(PublishedEvent(set(event.user_ids), event.event_type, data))
 
-    monkeypatch.setattr(events, "send_event", record_event)
+    monkeypatch.setattr(events, "send_events", record_events)
     return recorded_events
 
 

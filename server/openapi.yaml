@@ -2365,7 +2365,6 @@ components:
           type: string
           format: date-time
           nullable: true
-          readOnly: true
           description: When the clock alone next changes the status, actions or cancellation
             cost.
         feeKurus:
@@ -2386,30 +2385,25 @@ components:
           type: string
           format: date-time
           nullable: true
-          readOnly: true
           description: Null if always free.
         holdExpiresAt:
           type: string
           format: date-time
           nullable: true
-          readOnly: true
         confirmationDeadline:
           type: string
           format: date-time
           nullable: true
-          readOnly: true
         expectedConfirmationDeadline:
           type: string
           format: date-time
           nullable: true
-          readOnly: true
           description: For an unpaid hold, the confirmation deadline if it were paid
             now.
         latestRescheduleStart:
           type: string
           format: date-time
           nullable: true
-          readOnly: true
         joinOpensAt:
           type: string
           format: date-time
@@ -2421,7 +2415,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Reminder'
-          readOnly: true
           description: Those that are still to come.
         actions:
           type: array

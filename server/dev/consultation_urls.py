@@ -14,7 +14,7 @@ from dev.views import DevView
 from terazi.accounts.models import User
 from terazi.consultations.announcements import publish_consultation
 from terazi.consultations.choices import EndReason, Mode, Status
-from terazi.consultations.serializers import serialize_consultation
+from terazi.consultations.representation import serialize_consultation
 from terazi.core.serializers import CamelCaseSerializer, validate_input
 from terazi.lawyers.choices import Area, ConsultationType
 

@@ -4,10 +4,10 @@ from uuid import UUID
 
 from terazi.consultations.choices import Status
 from terazi.consultations.models import Consultation
-from terazi.consultations.serializers import serialize_consultation
-from terazi.core.events import publish_event
+from terazi.consultations.representation import serialize_consultation
+from terazi.core.events import Event, publish_events
 from terazi.notifications.models import Notification, NotificationKind
-from terazi.notifications.services import send_notifications
+from terazi.notifications.services import send_notifications, store_notifications
 
 NOTIFICATION_KIND_BY_STATUS: dict[str, NotificationKind] = {
     Status.CONFIRMED: NotificationKind.CONFIRMED,
@@ -20,26 +20,23 @@ NOTIFICATION_KIND_BY_STATUS: dict[str, NotificationKind] = {
 
 
 def publish_consultation(consultation: Consultation) -> None:
-    for user_id in consultation.viewer_ids:
-        data = serialize_consultation(consultation, user_id=user_id)
-        for event_type in _list_event_types(consultation, user_id):
-            publish_event(user_ids=[user_id], event_type=event_type, data=data)
+    publish_events(_build_events(consultation))
 
 
-def notify_of_status(consultation: Consultation, *, actor_id: UUID | None) -> None:
-    """The notification of `actor_id`, who caused the change, does not count as unread."""
-    send_notifications(
-        [
-            Notification(
-                user_id=user_id,
-                kind=_get_status_notification_kind(consultation, user_id),
-                consultation_id=consultation.id,
-                consultation_start=consultation.start,
-                is_read=user_id == actor_id,
-            )
-            for user_id in consultation.viewer_ids
-        ]
-    )
+def announce_status(consultation: Consultation, *, actor_id: UUID | None) -> None:
+    """Publish and notify. The notification of `actor_id`, who caused the change, counts as read."""
+    notifications = [
+        Notification(
+            user_id=user_id,
+            kind=_get_status_notification_kind(consultation, user_id),
+            consultation_id=consultation.id,
+            consultation_start=consultation.start,
+            is_read=user_id == actor_id,
+        )
+        for user_id in consultation.viewer_ids
+    ]
+    notification_events = store_notifications(notifications)
+    publish_events([*_build_events(consultation), *notification_events])
 
 
 def notify_participants(consultation: Consultation, kind: NotificationKind) -> None:
@@ -54,6 +51,14 @@ def notify_participants(consultation: Consultation, kind: NotificationKind) -> N
             for user_id in consultation.viewer_ids
         ]
     )
+
+
+def _build_events(consultation: Consultation) -> list[Event]:
+    return [
+        Event([user_id], event_type, serialize_consultation(consultation, user_id=user_id))
+        for user_id in consultation.viewer_ids
+        for event_type in _list_event_types(consultation, user_id)
+    ]
 
 
 def _list_event_types(consultation: Consultation, user_id: UUID) -> list[str]:

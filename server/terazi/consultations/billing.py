@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from terazi.accounts.models import User
 from terazi.consultations.announcements import notify_participants
 from terazi.consultations.choices import OPEN_STATUSES, Action, Status
 from terazi.consultations.errors import (
@@ -31,16 +32,16 @@ from terazi.payments.operations import OperationResult, call_gateway
 logger = logging.getLogger(__name__)
 
 
-def pay_for_consultation(*, consultation_id: UUID, user_id: UUID) -> Consultation:
+def pay_for_consultation(*, consultation_id: UUID, client: User) -> Consultation:
     """Request the authorization. The gateway's outcome is the status of the result's payment."""
     with transaction.atomic():
         consultation = get_consultation(
-            consultation_id=consultation_id, user_id=user_id, for_update=True
+            consultation_id=consultation_id, user_id=client.id, for_update=True
         )
         apply_passed_deadlines(consultation)
         if consultation.requested_at and consultation.status in OPEN_STATUSES:
             return consultation
-        payment = _prepare_payment(consultation, user_id)
+        payment = _prepare_payment(consultation, client)
     return _execute_pending_operation(payment) or consultation
 
 
@@ -73,12 +74,12 @@ def refund_consultation(*, consultation_id: UUID) -> None:
         _request_refund(consultation)
 
 
-def _prepare_payment(consultation: Consultation, user_id: UUID) -> Payment:
+def _prepare_payment(consultation: Consultation, client: User) -> Payment:
     """Return the unresolved attempt if there is one, so that paying twice authorizes once."""
     if consultation.status not in OPEN_STATUSES and consultation.requested_at is None:
         raise HoldExpiredError
-    require_action(consultation, Action.PAY, user_id=user_id)
-    if consultation.client and not consultation.client.full_name:
+    require_action(consultation, Action.PAY, user_id=client.id)
+    if not client.full_name:
         raise FullNameRequiredError
     if consultation.payment is None or consultation.payment.status == PaymentStatus.DECLINED:
         consultation.payment = payment_services.create_payment(

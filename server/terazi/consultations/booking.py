@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Q, Subquery
 from django.utils import timezone
 from rest_framework.generics import get_object_or_404
 
@@ -14,7 +14,6 @@ from terazi.consultations import constants, errors, policies
 from terazi.consultations.availability import get_online_condition, is_offered_slot
 from terazi.consultations.choices import Action, EndReason, Mode, Status
 from terazi.consultations.models import Consultation
-from terazi.consultations.selectors import get_consultation
 from terazi.consultations.transitions import (
     enter_status,
     lock_consultation,
@@ -76,7 +75,8 @@ def reschedule_consultation(
     *, consultation_id: UUID, user_id: UUID, start: datetime
 ) -> Consultation:
     """Move a confirmed consultation to `start` for a new confirmation, keeping its payment."""
-    lawyer_id = get_consultation(consultation_id=consultation_id, user_id=user_id).lawyer_id
+    own_consultations = Consultation.objects.filter(id=consultation_id, client_id=user_id)
+    lawyer_id = Subquery(own_consultations.values("lawyer"))
     lawyer = _lock_participants(lawyer_id=lawyer_id, client_id=user_id)
     consultation = lock_consultation(consultation_id)
     if consultation.is_rescheduled and consultation.start == start:
@@ -95,7 +95,7 @@ def reschedule_consultation(
     return consultation
 
 
-def _lock_participants(*, lawyer_id: UUID | None, client_id: UUID) -> LawyerProfile:
+def _lock_participants(*, lawyer_id: UUID | Subquery, client_id: UUID) -> LawyerProfile:
     """The exclusion constraints alone also prevent an overlap, but can deadlock in doing so."""
     lawyers = LawyerProfile.objects.verified().select_for_update(no_key=True)
     lawyer = get_object_or_404(lawyers, pk=lawyer_id)

@@ -65,6 +65,10 @@ def list_reminders(consultation: Consultation) -> list[Reminder]:
     ]
 
 
+def list_passed_reminders(consultation: Consultation, *, now: datetime) -> list[Reminder]:
+    return [reminder for reminder in list_reminders(consultation) if reminder.at <= now]
+
+
 def get_next_reminder_time(consultation: Consultation, *, after: datetime) -> datetime | None:
     times = (reminder.at for reminder in list_reminders(consultation) if reminder.at > after)
     return next(times, None)

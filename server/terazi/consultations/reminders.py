@@ -4,7 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from terazi.consultations.announcements import notify_participants
-from terazi.consultations.deadlines import get_next_reminder_time, list_reminders
+from terazi.consultations.deadlines import get_next_reminder_time, list_passed_reminders
 from terazi.consultations.transitions import lock_consultation
 
 
@@ -18,6 +18,6 @@ def send_due_reminder(*, consultation_id: UUID) -> None:
     consultation.next_reminder_at = get_next_reminder_time(consultation, after=now)
     consultation.save(update_fields=["next_reminder_at"])
 
-    due_reminders = [reminder for reminder in list_reminders(consultation) if reminder.at <= now]
+    due_reminders = list_passed_reminders(consultation, now=now)
     if due_reminders and now < consultation.start:
         notify_participants(consultation, due_reminders[-1].kind)

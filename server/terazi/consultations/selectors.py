@@ -32,14 +32,19 @@ def get_consultation(
 
 
 def list_consultations(*, user: User, group: ListGroup | None = None) -> ConsultationQuerySet:
-    # The condition on one role column lets PostgreSQL read that column's index in order.
+    # The condition on one role column lets PostgreSQL use that column's index.
     is_participant = Q(lawyer_id=user.id) if user.role == Role.LAWYER else Q(client_id=user.id)
     return (
         Consultation.objects.visible_to(user.id)
         .filter(is_participant, _get_group_condition(group) if group else Q())
         .exclude(end_reason=EndReason.HOLD_RELEASED)
-        .with_details()
     )
+
+
+def list_consultation_details(consultation_ids: list[UUID]) -> list[Consultation]:
+    """Return the consultations in the order of `consultation_ids`. Does not authorize."""
+    consultations_by_id = Consultation.objects.with_details().in_bulk(consultation_ids)
+    return [consultations_by_id[consultation_id] for consultation_id in consultation_ids]
 
 
 def list_statement_entries(*, user: User) -> QuerySet[Payment]:

@@ -6,7 +6,13 @@ from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
-from terazi.consultations.choices import CANCELLABLE_STATUSES, Action, EndReason, Status
+from terazi.consultations.choices import (
+    ACCEPTED_STATUSES,
+    CANCELLABLE_STATUSES,
+    Action,
+    EndReason,
+    Status,
+)
 from terazi.consultations.deadlines import get_completion_outcome
 from terazi.consultations.errors import CancellationCostChangedError
 from terazi.consultations.models import Consultation
@@ -18,6 +24,9 @@ from terazi.consultations.transitions import (
     lock_own_consultation,
     transition_consultation,
 )
+
+# The outcomes of completing a consultation in which too little took place.
+UNCHARGED_END_REASONS = (EndReason.CALL_TOO_SHORT, EndReason.LAWYER_NO_REPLY)
 
 
 def get_current_consultation(*, consultation_id: UUID, user_id: UUID) -> Consultation:
@@ -38,7 +47,7 @@ def enforce_deadline(*, consultation_id: UUID) -> Consultation:
 @transaction.atomic
 def confirm_consultation(*, consultation_id: UUID, user_id: UUID) -> Consultation:
     consultation = lock_own_consultation(consultation_id, user_id=user_id)
-    if consultation.status == Status.CONFIRMED:
+    if consultation.status in ACCEPTED_STATUSES:
         return consultation
     require_action(consultation, Action.CONFIRM, user_id=user_id)
     if consultation.is_instant:
@@ -87,7 +96,7 @@ def cancel_consultation(
 @transaction.atomic
 def complete_consultation(*, consultation_id: UUID, user_id: UUID) -> Consultation:
     consultation = lock_own_consultation(consultation_id, user_id=user_id)
-    if consultation.status == Status.COMPLETED:
+    if consultation.status == Status.COMPLETED or consultation.end_reason in UNCHARGED_END_REASONS:
         return consultation
     require_action(consultation, Action.COMPLETE, user_id=user_id)
     is_client = user_id == consultation.client_id
@@ -97,11 +106,10 @@ def complete_consultation(*, consultation_id: UUID, user_id: UUID) -> Consultati
     return consultation
 
 
-@transaction.atomic
 def cancel_lawyer_consultations(*, lawyer_id: UUID) -> None:
     """Cancel and void the consultations that have not begun, after a revoked verification.
 
-    The caller holds the lock on the lawyer's profile, so that no new booking can intervene.
+    The caller's transaction holds the lock on the lawyer's profile, so no booking can intervene.
     """
     for consultation in lock_open_consultations(Q(lawyer_id=lawyer_id)):
         if consultation.status in CANCELLABLE_STATUSES:

@@ -7,14 +7,14 @@ from celery import signature
 from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
+from rest_framework.exceptions import NotFound
 
 from terazi.consultations import deadlines
-from terazi.consultations.announcements import notify_of_status, publish_consultation
+from terazi.consultations.announcements import announce_status, publish_consultation
 from terazi.consultations.choices import OPEN_STATUSES, EndReason, Status
 from terazi.consultations.errors import InvalidTransitionError
 from terazi.consultations.models import IS_OPEN, Consultation
 from terazi.consultations.policies import is_fee_due
-from terazi.consultations.selectors import get_consultation
 from terazi.core.scheduling import enqueue_on_commit
 from terazi.lawyers.presence import turn_online_off
 from terazi.notifications.services import cancel_unsent_reminders
@@ -49,7 +49,9 @@ def lock_consultation(consultation_id: UUID) -> Consultation:
 
 def lock_own_consultation(consultation_id: UUID, *, user_id: UUID) -> Consultation:
     """As `lock_consultation`, but raise NotFound unless `user_id` may see the consultation."""
-    get_consultation(consultation_id=consultation_id, user_id=user_id, for_update=True)
+    own_consultations = Consultation.objects.visible_to(user_id).select_for_update(no_key=True)
+    if not own_consultations.filter(id=consultation_id).values_list("id"):
+        raise NotFound
     return _load_locked_consultation(consultation_id)
 
 
@@ -80,7 +82,7 @@ def transition_consultation(
             f"Invalid transition from status={consultation.status} to status={status} "
             f"for consultation_id={consultation.id}."
         )
-    if consultation.status == Status.CONFIRMED:
+    if deadlines.list_passed_reminders(consultation, now=timezone.now()):
         cancel_unsent_reminders(consultation_id=consultation.id)
     enter_status(consultation, status)
     consultation.end_reason = end_reason or ""
@@ -89,8 +91,8 @@ def transition_consultation(
     if consultation.is_missed_call and consultation.lawyer_id:
         # After the commit, because the lock order is the lawyer's row before the consultation's.
         transaction.on_commit(partial(turn_online_off, lawyer_id=consultation.lawyer_id))
-    save_and_publish(consultation)
-    notify_of_status(consultation, actor_id=actor_id)
+    _save_new_version(consultation)
+    announce_status(consultation, actor_id=actor_id)
 
 
 def enter_status(consultation: Consultation, status: Status) -> None:
@@ -105,8 +107,7 @@ def enter_status(consultation: Consultation, status: Status) -> None:
 
 
 def save_and_publish(consultation: Consultation) -> None:
-    consultation.version += 1
-    consultation.save()
+    _save_new_version(consultation)
     publish_consultation(consultation)
 
 
@@ -119,6 +120,11 @@ def _load_locked_consultation(consultation_id: UUID) -> Consultation:
     consultation = Consultation.objects.with_details().get(id=consultation_id)
     apply_passed_deadlines(consultation)
     return consultation
+
+
+def _save_new_version(consultation: Consultation) -> None:
+    consultation.version += 1
+    consultation.save()
 
 
 def _settle_payment(consultation: Consultation) -> None:

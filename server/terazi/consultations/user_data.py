@@ -10,7 +10,7 @@ from terazi.consultations.constants import RECORD_RETENTION
 from terazi.consultations.errors import ConsultationInProgressError
 from terazi.consultations.models import Consultation
 from terazi.consultations.policies import get_cancellation_cost_kurus
-from terazi.consultations.serializers import serialize_consultation
+from terazi.consultations.representation import serialize_consultation
 from terazi.consultations.transitions import lock_open_consultations, transition_consultation
 from terazi.lawyers.models import LawyerProfile
 from terazi.payments.models import Payment

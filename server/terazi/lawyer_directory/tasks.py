@@ -1,9 +1,9 @@
+from collections import defaultdict
 from datetime import timedelta
 
 from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
 
-from terazi.core.events import serialize_frame
+from terazi.core.events import send_frames, serialize_frame
 from terazi.core.scheduling import periodic_task
 from terazi.lawyer_directory.selectors import PresenceChange, list_presence_changes
 from terazi.lawyers.models import LawyerProfile
@@ -17,18 +17,17 @@ def publish_presence_changes() -> None:
     The status also changes with the clock alone, so requests cannot publish every change.
     """
     if changes := list_presence_changes():
-        async_to_sync(_send_presence_events)(changes)
+        _send_presence_events(changes)
         for is_online in (True, False):
             lawyer_ids = [change.lawyer_id for change in changes if change.is_online == is_online]
             LawyerProfile.objects.filter(pk__in=lawyer_ids).update(published_online=is_online)
 
 
-async def _send_presence_events(changes: list[PresenceChange]) -> None:
+def _send_presence_events(changes: list[PresenceChange]) -> None:
+    frames_by_group_name = defaultdict(list)
     for lawyer_id, areas, is_online in changes:
         data = {"lawyerId": lawyer_id, "online": is_online}
-        message = {
-            "type": "forward.frame",
-            "text": serialize_frame(event_type="presence", data=data),
-        }
+        frame = serialize_frame(event_type="presence", data=data)
         for area in areas:
-            await get_channel_layer().group_send(get_presence_group_name(area), message)
+            frames_by_group_name[get_presence_group_name(area)].append(frame)
+    async_to_sync(send_frames)(frames_by_group_name)

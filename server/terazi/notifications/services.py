@@ -1,12 +1,11 @@
-from collections.abc import Sequence
+from collections.abc import Sequence, Set
 from datetime import timedelta
 from uuid import UUID
 
 from django.utils import timezone
 
 from terazi.accounts.models import User
-from terazi.core.events import publish_event
-from terazi.core.scheduling import enqueue_on_commit
+from terazi.core.events import Event, publish_events
 from terazi.notifications.models import (
     REMINDER_KINDS,
     Notification,
@@ -14,13 +13,15 @@ from terazi.notifications.models import (
     NotificationPreferences,
 )
 from terazi.notifications.selectors import list_unread_notifications
-from terazi.notifications.tasks import send_pushes
 
 MESSAGE_NOTIFICATION_MIN_INTERVAL = timedelta(minutes=15)
 
 
-def send_notifications(notifications: Sequence[Notification]) -> None:
-    """Store those of the unsaved `notifications` that their users allow; push them on commit."""
+def store_notifications(notifications: Sequence[Notification]) -> list[Event]:
+    """Store those of the unsaved `notifications` that their users allow. A worker pushes them.
+
+    Return their socket events, so that the caller can publish them together with its own.
+    """
     preferences_by_user_id = NotificationPreferences.objects.in_bulk(
         [notification.user_id for notification in notifications]
     )
@@ -31,17 +32,14 @@ def send_notifications(notifications: Sequence[Notification]) -> None:
         or preferences_by_user_id[notification.user_id].allows_kind(notification.kind)
     ]
     if not allowed_notifications:
-        return
+        return []
     Notification.objects.bulk_create(allowed_notifications, ignore_conflicts=True)
-    publish_event(
-        user_ids=[notification.user_id for notification in allowed_notifications],
-        event_type="notification.created",
-        data={},
-    )
-    enqueue_on_commit(
-        send_pushes,
-        notification_ids=[str(notification.id) for notification in allowed_notifications],
-    )
+    user_ids = [notification.user_id for notification in allowed_notifications]
+    return [Event(user_ids, "notification.created", {})]
+
+
+def send_notifications(notifications: Sequence[Notification]) -> None:
+    publish_events(store_notifications(notifications))
 
 
 def notify_user(
@@ -50,22 +48,20 @@ def notify_user(
     send_notifications([Notification(user_id=user_id, kind=kind, consultation_id=consultation_id)])
 
 
-def notify_of_message(*, user_id: UUID | None, consultation_id: UUID) -> None:
-    """Notify at most once per thread and MESSAGE_NOTIFICATION_MIN_INTERVAL.
-
-    `user_id` is None for a deleted account.
-    """
-    if user_id is None:
-        return
+def notify_of_messages(threads: Set[tuple[UUID, UUID]]) -> None:
+    """Notify each (user_id, consultation_id) at most once per MESSAGE_NOTIFICATION_MIN_INTERVAL."""
     kind = NotificationKind.MESSAGE_RECEIVED
-    recent_notifications = Notification.objects.filter(
-        user_id=user_id,
+    recently_notified_threads = Notification.objects.filter(
+        user_id__in={user_id for user_id, _ in threads},
         kind=kind,
-        consultation_id=consultation_id,
         created_at__gt=timezone.now() - MESSAGE_NOTIFICATION_MIN_INTERVAL,
+    ).values_list("user_id", "consultation_id")
+    send_notifications(
+        [
+            Notification(user_id=user_id, kind=kind, consultation_id=consultation_id)
+            for user_id, consultation_id in threads - set(recently_notified_threads)
+        ]
     )
-    if not recent_notifications.exists():
-        notify_user(user_id=user_id, kind=kind, consultation_id=consultation_id)
 
 
 def cancel_unsent_reminders(*, consultation_id: UUID) -> None:

@@ -28,6 +28,10 @@ class PaymentSerializer(CamelCaseSerializer):
         return payment.action_url if payment.action_url and is_authorizing else None
 
 
+# Building the fields takes longer than rendering them, so it is done once.
+serialize_payment = PaymentSerializer().to_representation
+
+
 class MonthlyTotalSerializer(CamelCaseSerializer):
     month = serializers.DateField(help_text="The first day of a Europe/Istanbul month.")
     authorized_kurus = serializers.IntegerField()

@@ -94,8 +94,9 @@ class SocketConsumer(AsyncWebsocketConsumer):
             await self._answer_frame(frame)
         self.last_frame_time = time.monotonic()
 
-    async def forward_frame(self, message: dict[str, str]) -> None:
-        await self._send_frame(message["text"])
+    async def forward_frames(self, message: dict[str, Any]) -> None:
+        for frame in message["frames"]:
+            await self._send_frame(frame)
 
     async def close_revoked_token(self, message: dict[str, str]) -> None:
         if message["token_digest"] == self.token_digest:

@@ -58,6 +58,10 @@ class ApplicationSerializer(ApplicationSummarySerializer):
         return selectors.is_revocable(profile)
 
 
+# Building the nested fields takes longer than rendering them, so it is done once.
+serialize_application = ApplicationSerializer().to_representation
+
+
 class ApprovalSerializer(CamelCaseSerializer):
     version = serializers.IntegerField(help_text="The application version that the verifier saw.")
 

@@ -20,7 +20,7 @@ from terazi.verification.models import VerificationDecision
 
 def create_application_response(lawyer_id: UUID) -> Response:
     application = selectors.get_application(lawyer_id=lawyer_id)
-    return Response(serializers.ApplicationSerializer(application).data)
+    return Response(serializers.serialize_application(application))
 
 
 class QueuePagination(CursorPagination):

@@ -7,6 +7,7 @@ from dev.gateway_ledger import list_ledger_entries
 from dev.outbox import read_outbox
 from terazi.consultations import tasks
 from terazi.consultations.models import Consultation
+from terazi.notifications.tasks import enqueue_due_pushes
 
 # A Monday, 10:00 in Istanbul.
 NOW = datetime(2027, 2, 1, 7, tzinfo=UTC)
@@ -33,6 +34,7 @@ def run_periodic_tasks():
         tasks.enqueue_due_deadlines()
         tasks.enqueue_due_reminders()
         tasks.enqueue_due_payments()
+    enqueue_due_pushes()
 
 
 def get_error(response):

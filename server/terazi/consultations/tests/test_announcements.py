@@ -15,7 +15,7 @@ from terazi.consultations.tests.helpers import (
     run_periodic_tasks,
 )
 from terazi.notifications.models import Notification
-from terazi.notifications.tasks import retry_unsent_pushes
+from terazi.notifications.tasks import enqueue_due_pushes
 
 
 @pytest.fixture
@@ -34,6 +34,7 @@ def test_acceptance_11_reminder_arrives_15_minutes_before_the_start(
     time_machine.move_to(START - timedelta(minutes=20))
     consultation = Consultation.objects.get(id=post_booking().json()["id"])
     act_as_client(consultation).post("pay")
+    enqueue_due_pushes()
     act_as_lawyer(consultation).post("confirm")
 
     run_tasks_at(START - timedelta(minutes=15, seconds=1))
@@ -83,7 +84,7 @@ def test_failed_reminder_is_not_retried_after_a_cancellation(
     act_as_client(consultation).post("cancel")
     time_machine.shift(timedelta(minutes=5))
 
-    retry_unsent_pushes()
+    enqueue_due_pushes()
 
     assert list_push_titles(consultation.client_id) == ["Appointment cancelled"]
 
@@ -101,6 +102,8 @@ def test_failed_push_does_not_block_a_transition(act_as_client, monkeypatch):
     monkeypatch.setattr(FakePushSender, "send", Mock(side_effect=OSError))
 
     assert act_as_client(consultation).post("cancel").status_code == 200
+    run_periodic_tasks()
+
     assert get_outcome(consultation.id) == ("cancelled", "cancelled_by_client", "voided")
 
 

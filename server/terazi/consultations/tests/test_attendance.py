@@ -190,6 +190,13 @@ def test_lawyers_message_before_the_start_does_not_count(thread, get_final_outco
     assert get_final_outcome(thread) == ("expired", "lawyer_no_reply", "voided")
 
 
+def test_repeated_completion_of_an_unanswered_thread_succeeds(thread, time_machine, act_as_client):
+    time_machine.move_to(thread.start)
+    act_as_client(thread).post("complete")
+
+    assert act_as_client(thread).post("complete").status_code == 200
+
+
 def test_unanswered_thread_that_the_client_ends_is_voided(thread, time_machine, act_as_client):
     time_machine.move_to(thread.start)
     record_message_sent(consultation=thread, sender_id=thread.client_id)

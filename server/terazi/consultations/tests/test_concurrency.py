@@ -115,6 +115,7 @@ def test_client_who_books_five_lawyers_at_once_keeps_one_hold(prepare_booking):
 
 def test_double_tap_on_pay_authorizes_once(hold, act_as_client):
     responses = run_concurrently(*(partial(act_as_client(hold).post, "pay") for _ in range(5)))
+    run_periodic_tasks()
 
     assert count_status_codes(responses) == {200: 5}
     assert list_ledger_operations() == ["authorize"]
@@ -125,6 +126,7 @@ def test_double_confirm_sends_one_push_per_recipient(act_as_lawyer):
     consultation = ConsultationFactory(status=Status.PENDING_CONFIRMATION)
 
     run_concurrently(*(partial(act_as_lawyer(consultation).post, "confirm") for _ in range(5)))
+    run_periodic_tasks()
 
     for user_id in consultation.participant_ids:
         assert list_push_titles(user_id) == ["Appointment confirmed"]

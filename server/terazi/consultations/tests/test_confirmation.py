@@ -50,6 +50,12 @@ def test_repeated_action_makes_no_second_transition(pending_request, act_as_lawy
     assert second_response.json()["timeline"] == first_response.json()["timeline"]
 
 
+def test_repeated_confirm_succeeds_after_the_consultation_has_started(act_as_lawyer):
+    consultation = ConsultationFactory(status=Status.IN_PROGRESS, start=NOW)
+
+    assert act_as_lawyer(consultation).post("confirm").json()["status"] == "in_progress"
+
+
 def test_client_cannot_confirm(pending_request, act_as_client):
     assert act_as_client(pending_request).post("confirm").status_code == 403
 

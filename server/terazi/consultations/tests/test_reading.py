@@ -4,8 +4,10 @@ import pytest
 
 from terazi.accounts.tests.factories import UserFactory
 from terazi.consultations.choices import Status
+from terazi.consultations.serializers import ConsultationSerializer
 from terazi.consultations.tests.factories import ConsultationFactory
 from terazi.consultations.tests.helpers import NOW, START
+from terazi.core.camel_case import to_camel_case
 from terazi.encryption.tests.factories import EncryptionKeyFactory
 
 
@@ -57,15 +59,24 @@ def test_pages_return_each_row_once_when_starts_are_equal(create_api_client, law
     assert sorted(listed_ids) == sorted(str(consultation.id) for consultation in consultations)
 
 
-@pytest.mark.parametrize("path", ["/consultations", "/payments", "/payments/monthly-totals"])
-def test_list_takes_one_query_after_authentication(
-    create_api_client, lawyer, django_assert_num_queries, path
+@pytest.mark.parametrize(
+    ("path", "expected_query_count"),
+    [("/consultations", 3), ("/payments", 2), ("/payments/monthly-totals", 2)],
+)
+def test_list_runs_no_query_per_row(
+    create_api_client, lawyer, django_assert_num_queries, path, expected_query_count
 ):
     ConsultationFactory.create_batch(3, lawyer=lawyer, status=Status.COMPLETED)
     api_client = create_api_client(lawyer.user)
 
-    with django_assert_num_queries(2):
+    with django_assert_num_queries(expected_query_count):
         api_client.get(path)
+
+
+def test_detail_has_exactly_the_fields_of_its_schema(act_as_client):
+    body = act_as_client(ConsultationFactory()).get().json()
+
+    assert set(body) == {to_camel_case(name) for name in ConsultationSerializer().fields}
 
 
 def test_other_client_gets_404(create_api_client):

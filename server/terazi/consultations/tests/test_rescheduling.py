@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from dev.gateway_ledger import list_ledger_operations
+from terazi.accounts.tests.factories import UserFactory
 from terazi.consultations.availability import list_open_slots
 from terazi.consultations.tests.factories import ConsultationFactory
 from terazi.consultations.tests.helpers import NOW, START, get_error
@@ -63,6 +64,14 @@ def test_start_over_30_days_after_the_payment_is_refused(post_reschedule, time_m
     response = post_reschedule(NOW + timedelta(days=30, minutes=30))
 
     assert get_error(response) == (409, "slot_unavailable")
+
+
+def test_another_client_gets_404(consultation, create_api_client):
+    path = f"/consultations/{consultation.id}/reschedule"
+
+    response = create_api_client(UserFactory()).post(path, {"start": NEW_START})
+
+    assert response.status_code == 404
 
 
 def test_unchanged_start_is_refused(post_reschedule):

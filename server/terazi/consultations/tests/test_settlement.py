@@ -67,6 +67,7 @@ def test_operation_whose_task_was_lost_is_found_by_the_scan(act_as_client, monke
 
 def test_refund_notifies_the_client(completed_consultation, act_as_lawyer):
     act_as_lawyer(completed_consultation).post("refund")
+    run_periodic_tasks()
 
     assert list_push_titles(completed_consultation.client_id) == ["Payment refunded"]
 

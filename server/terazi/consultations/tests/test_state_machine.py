@@ -26,6 +26,7 @@ from rest_framework.exceptions import APIException
 
 from dev.fake_gateway import complete_action
 from dev.gateway_ledger import GatewayMode, list_ledger_entries, set_gateway_mode
+from terazi.accounts.models import User
 from terazi.accounts.tests.factories import UserFactory
 from terazi.consultations import attendance, billing, booking, services
 from terazi.consultations.choices import OPEN_STATUSES
@@ -36,12 +37,18 @@ from terazi.lawyers.slots import SLOT_DURATION
 from terazi.lawyers.tests.factories import LawyerProfileFactory
 from terazi.payments.models import Payment
 
+
+def pay_for_consultation(*, consultation_id, user_id):
+    client = User.objects.get(id=user_id)
+    billing.pay_for_consultation(consultation_id=consultation_id, client=client)
+
+
 CLIENT, LAWYER = 0, 1
 # Each service with the index of its actor in `participant_ids`.
 ACTIONS = [
     (services.cancel_consultation, CLIENT),
     (services.complete_consultation, CLIENT),
-    (billing.pay_for_consultation, CLIENT),
+    (pay_for_consultation, CLIENT),
     (services.cancel_consultation, LAWYER),
     (services.complete_consultation, LAWYER),
     (services.confirm_consultation, LAWYER),
@@ -131,7 +138,7 @@ class ConsultationLifecycle(RuleBasedStateMachine):
         with attempt_request():
             consultation = booking.create_consultation(client=client, request=request)
             if is_paid:
-                self.perform_action(consultation, (billing.pay_for_consultation, CLIENT))
+                self.perform_action(consultation, (pay_for_consultation, CLIENT))
             if is_confirmed:
                 self.perform_action(consultation, (services.confirm_consultation, LAWYER))
             return consultation

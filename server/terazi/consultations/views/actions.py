@@ -12,11 +12,11 @@ from terazi.accounts.authentication import AuthenticatedRequest
 from terazi.accounts.permissions import IsClient, IsClientOrLawyer, IsLawyer
 from terazi.consultations import billing, booking, services
 from terazi.consultations.models import Consultation
+from terazi.consultations.representation import serialize_consultation
 from terazi.consultations.serializers import (
     CancelConsultationSerializer,
     ConsultationSerializer,
     RescheduleConsultationSerializer,
-    serialize_consultation,
 )
 from terazi.core.serializers import validate_input
 
@@ -40,7 +40,9 @@ class PayView(ActionView):
     @extend_schema(operation_id="payForConsultation", request=None)
     def post(self, request: AuthenticatedRequest, consultation_id: UUID) -> Response:
         """Responds with 200 for every gateway outcome, which `payment.status` reports."""
-        return self.run_service(billing.pay_for_consultation, consultation_id)
+        client = request.user
+        consultation = billing.pay_for_consultation(consultation_id=consultation_id, client=client)
+        return Response(serialize_consultation(consultation, user_id=client.id))
 
 
 class ConfirmView(ActionView):

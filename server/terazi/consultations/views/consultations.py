@@ -10,12 +10,12 @@ from terazi.accounts.authentication import AuthenticatedRequest
 from terazi.accounts.permissions import IsClient, IsClientOrLawyer
 from terazi.consultations.booking import BookingRequest, create_consultation
 from terazi.consultations.choices import ListGroup
-from terazi.consultations.selectors import list_consultations
+from terazi.consultations.representation import serialize_consultation
+from terazi.consultations.selectors import list_consultation_details, list_consultations
 from terazi.consultations.serializers import (
     ConsultationFilterSerializer,
     ConsultationSerializer,
     CreateConsultationSerializer,
-    serialize_consultation,
 )
 from terazi.consultations.services import get_current_consultation
 from terazi.core.pagination import CursorPagination
@@ -48,11 +48,12 @@ class ConsultationListView(APIView):
         group = validate_input(ConsultationFilterSerializer, request.query_params).get("group")
         is_latest_first = group in (None, ListGroup.PAST)
         paginator = LatestFirstPagination() if is_latest_first else EarliestFirstPagination()
-        page = paginator.paginate_queryset(
-            list_consultations(user=request.user, group=group), request
-        )
+        # Paginated before joining, because PostgreSQL would join the user's whole history first.
+        rows = list_consultations(user=request.user, group=group).values("id", "start")
+        page = paginator.paginate_queryset(rows, request) or []
+        consultations = list_consultation_details([row["id"] for row in page])
         return paginator.get_paginated_response(
-            [serialize_consultation(row, user_id=request.user.id) for row in page or []]
+            [serialize_consultation(row, user_id=request.user.id) for row in consultations]
         )
 
     @extend_schema(

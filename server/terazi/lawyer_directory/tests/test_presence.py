@@ -5,6 +5,7 @@ import orjson
 import pytest
 from django.utils import timezone
 
+from terazi.core import events
 from terazi.lawyer_directory import tasks
 from terazi.lawyers.presence import HEARTBEAT_TIMEOUT, record_heartbeat, turn_online_off
 from terazi.lawyers.tests.factories import LawyerProfileFactory
@@ -16,10 +17,10 @@ def publish_changes(monkeypatch):
 
     def run_task():
         channel_layer = AsyncMock()
-        monkeypatch.setattr(tasks, "get_channel_layer", lambda: channel_layer)
+        monkeypatch.setattr(events, "get_channel_layer", lambda: channel_layer)
         tasks.publish_presence_changes()
         return {
-            call.args[0]: orjson.loads(call.args[1]["text"])["data"]
+            call.args[0]: orjson.loads(call.args[1]["frames"][0])["data"]
             for call in channel_layer.group_send.call_args_list
         }
 

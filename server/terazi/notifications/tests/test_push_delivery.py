@@ -9,7 +9,7 @@ from dev.outbox import read_outbox
 from terazi.accounts.models import Language
 from terazi.notifications.models import NotificationKind
 from terazi.notifications.push_delivery import MAX_PUSH_ATTEMPT_COUNT
-from terazi.notifications.tasks import retry_unsent_pushes
+from terazi.notifications.tasks import enqueue_due_pushes
 from terazi.notifications.tests.factories import NotificationFactory
 from terazi.notifications.texts import PUSH_TEXTS
 
@@ -27,7 +27,7 @@ def send_mock(monkeypatch):
 def run_retries_for_a_day(time_machine):
     def run():
         for _ in range(24):
-            retry_unsent_pushes()
+            enqueue_due_pushes()
             time_machine.move_to(timezone.now() + timedelta(hours=1))
 
     return run
@@ -42,7 +42,7 @@ def test_default_sender_delivers_over_smtp_in_the_users_language(settings, smtp_
     settings.PUSH_SENDER = PRODUCTION_PUSH_SENDER
     notification = NotificationFactory(user__language=Language.TURKISH)
 
-    retry_unsent_pushes()
+    enqueue_due_pushes()
 
     [message] = smtp_messages
     assert (message["To"], message["Subject"]) == (notification.user.email, "Randevu onaylandı")
@@ -53,7 +53,7 @@ def test_default_sender_uses_sms_for_an_account_without_email(settings):
     settings.PUSH_SENDER = PRODUCTION_PUSH_SENDER
     NotificationFactory(user__email=None, user__phone="+905321234567")
 
-    retry_unsent_pushes()
+    enqueue_due_pushes()
 
     [entry] = read_outbox()
     assert (entry["channel"], entry["recipient"]) == ("sms", "+905321234567")
@@ -72,8 +72,8 @@ def test_failed_push_waits_for_its_retry_delay(send_mock):
     send_mock.side_effect = OSError
     NotificationFactory()
 
-    retry_unsent_pushes()
-    retry_unsent_pushes()
+    enqueue_due_pushes()
+    enqueue_due_pushes()
 
     assert send_mock.call_count == 1
 

@@ -7,7 +7,7 @@ from terazi.accounts.tests.factories import UserFactory
 from terazi.notifications.models import Notification
 from terazi.notifications.services import (
     MESSAGE_NOTIFICATION_MIN_INTERVAL,
-    notify_of_message,
+    notify_of_messages,
     notify_user,
     update_preferences,
 )
@@ -53,12 +53,21 @@ def test_reminder_is_stored_once_per_consultation_and_user():
 
 
 def test_messages_of_one_thread_notify_once_per_interval(time_machine):
-    fields = {"user_id": UserFactory().id, "consultation_id": uuid4()}
+    threads = {(UserFactory().id, uuid4())}
 
-    notify_of_message(**fields)
-    notify_of_message(**fields)
+    notify_of_messages(threads)
+    notify_of_messages(threads)
     assert Notification.objects.count() == 1
 
     time_machine.move_to(timezone.now() + MESSAGE_NOTIFICATION_MIN_INTERVAL)
-    notify_of_message(**fields)
+    notify_of_messages(threads)
+    assert Notification.objects.count() == 2
+
+
+def test_message_of_another_thread_notifies_within_the_interval():
+    user_id = UserFactory().id
+
+    notify_of_messages({(user_id, uuid4())})
+    notify_of_messages({(user_id, uuid4())})
+
     assert Notification.objects.count() == 2

@@ -6,6 +6,7 @@ import pytest
 from django.db import OperationalError
 from django.http import Http404
 
+from terazi.core.events import Event, send_events
 from terazi.realtime import consumer
 from terazi.realtime.consumer import CloseCode
 from terazi.realtime.frames import MAX_FRAME_SIZE_BYTES
@@ -60,9 +61,18 @@ async def test_handler_exception_becomes_an_error_frame(user, handler, exception
         assert get_error_code(await socket.request("test", {})) == expected_code
 
 
+async def test_events_of_one_batch_arrive_in_order(user):
+    async with open_socket(user) as socket:
+        await send_events([Event([user.id], "first", {}), Event([user.id], "second", {})])
+
+        frames = [await socket.receive_frame(), await socket.receive_frame()]
+
+    assert [frame["type"] for frame in frames] == ["first", "second"]
+
+
 async def test_unknown_frame_type_is_refused(user):
     async with open_socket(user) as socket:
-        assert get_error_code(await socket.request("forward.frame", {})) == "unknown_frame_type"
+        assert get_error_code(await socket.request("forward.frames", {})) == "unknown_frame_type"
 
 
 async def test_frame_of_the_maximum_size_is_accepted(user):

@@ -2,7 +2,7 @@ import pytest
 from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer
 
-from terazi.core.events import get_user_group_name, send_event, serialize_frame
+from terazi.core.events import Event, get_user_group_name, send_events, send_frames, serialize_frame
 from terazi.lawyers.presence import get_presence_group_name
 from terazi.lawyers.tests.factories import LawyerProfileFactory
 from terazi.realtime.tests.sockets import get_error_code, open_socket
@@ -27,9 +27,8 @@ def expiring_channel_layer(settings):
 
 
 async def send_presence_event(area):
-    text = serialize_frame(event_type="presence", data={"online": True})
-    message = {"type": "forward.frame", "text": text}
-    await get_channel_layer().group_send(get_presence_group_name(area), message)
+    frame = serialize_frame(event_type="presence", data={"online": True})
+    await send_frames({get_presence_group_name(area): [frame]})
 
 
 async def test_heartbeat_of_a_lawyer_is_recorded(lawyer_profile):
@@ -48,7 +47,7 @@ async def test_heartbeats_renew_group_membership(user, time_machine):
         for _ in range(5):
             time_machine.shift(1)
             await socket.request("presence", {})
-        await send_event(user_ids=[user.id], event_type="call.request", data={"id": 1})
+        await send_events([Event([user.id], "call.request", {"id": 1})])
 
         assert await socket.receive_event("call.request") == {"id": 1}
 
