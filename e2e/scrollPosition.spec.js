@@ -16,20 +16,22 @@ for (const [listName, openList] of Object.entries(LISTS)) {
     openDevice,
   }) => {
     const client = await createAccount('client');
+    const lawyer = await createAccount('lawyer', { fullName: 'Elif Karaca' });
+    const lastRowLawyer = await createAccount('lawyer', {
+      fullName: 'Oya Tekin',
+    });
     for (let index = 1; index <= ROW_COUNT; index += 1) {
       await createConsultation({
         client,
-        lawyer: await createAccount('lawyer', {
-          fullName: index === ROW_COUNT ? 'Oya Tekin' : 'Elif Karaca',
-        }),
+        lawyer: index === ROW_COUNT ? lastRowLawyer : lawyer,
         status: 'completed',
         startsInMinutes: -index * DAY_MINUTES,
       });
     }
     const page = await openDevice({ account: client });
-    const lastRow = page.getByRole('button', { name: 'Oya Tekin' });
+    const lastRow = page.getByRole('button', { name: lastRowLawyer.fullName });
     await openList(page);
-    await page.getByRole('button', { name: 'Elif Karaca' }).first().hover();
+    await page.getByRole('button', { name: lawyer.fullName }).first().hover();
     await expect(async () => {
       await page.mouse.wheel(0, 2000);
       await expect(lastRow).toBeInViewport({ timeout: 500 });

@@ -1,7 +1,7 @@
 import { getButton, getField } from './steps/auth';
 import { getSlots, payFee } from './steps/booking';
 import { expectStatus } from './steps/consultations';
-import { openBooking } from './steps/lawyerDirectory';
+import { openBooking, openLawyerProfile } from './steps/lawyerDirectory';
 import { describeIssue, openSuggestedLawyers } from './steps/triage';
 import { createAccount, expect, test } from './support';
 
@@ -17,14 +17,15 @@ function countTaps() {
   );
 }
 
-/** Starts on Home, and ends on the fee screen of the first listed lawyer's last slot of the first open day. */
-async function holdSlotForIssue(page) {
+/** Starts on Home, and ends on the fee screen of a new lawyer's last slot of the first open day. */
+async function holdSlotForIssue(page, lawyerName) {
+  await createAccount('lawyer', { fullName: lawyerName, areas: ['tenancy'] });
   await describeIssue(
     page,
     "My landlord wants me out and won't return my deposit",
   );
   await openSuggestedLawyers(page, 'tenancy');
-  await page.getByTestId('lawyer-name').first().click();
+  await openLawyerProfile(page, lawyerName);
   await openBooking(page);
   await getSlots(page).last().click();
   await getButton(page, 'common:continue').click();
@@ -42,7 +43,7 @@ test('a returning client pays 7 taps after typing the issue', async ({
 }) => {
   const page = await openClientDevice(openDevice, 'Deniz Arslan');
 
-  await holdSlotForIssue(page);
+  await holdSlotForIssue(page, 'Tolga Sezer');
   await payFee(page);
 
   await expectStatus(page, 'pending_confirmation');
@@ -54,7 +55,7 @@ test('a first booking takes 8 taps, with one for the name field', async ({
 }) => {
   const page = await openClientDevice(openDevice, '');
 
-  await holdSlotForIssue(page);
+  await holdSlotForIssue(page, 'Berna Ilgaz');
   await getField(page, 'booking:fullName.label').click();
   await page.keyboard.type('Deniz Arslan');
   await payFee(page);

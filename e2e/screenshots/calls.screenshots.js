@@ -24,7 +24,7 @@ import {
 } from '../support';
 
 const JOINS_PATH = '/consultations/*/call-joins';
-const LAST_NAMES = ['Soylu', 'Karaosmanoğlu', 'Yurdakul'];
+const LAST_NAMES = ['Yurdakul', 'Soylu', 'Karaosmanoğlu'];
 
 async function captureWithText(page, textKey, name) {
   await page

@@ -11,16 +11,7 @@ export default defineConfig({
   testDir: '.',
   testMatch: '*.screenshots.js',
   projects: [
-    { name: 'en-light-390' },
-    {
-      name: 'tr-dark-320',
-      grepInvert: STATE_TAG,
-      use: {
-        locale: 'tr-TR',
-        colorScheme: 'dark',
-        viewport: { width: 320, height: 690 },
-      },
-    },
+    // First, because its lawyer cards are the tallest to scroll through, and every test adds lawyers.
     {
       name: 'tr-light-390-large-text',
       grepInvert: STATE_TAG,
@@ -31,6 +22,16 @@ export default defineConfig({
           ...launchOptions,
           args: [...launchOptions.args, '--blink-settings=defaultFontSize=32'],
         },
+      },
+    },
+    { name: 'en-light-390' },
+    {
+      name: 'tr-dark-320',
+      grepInvert: STATE_TAG,
+      use: {
+        locale: 'tr-TR',
+        colorScheme: 'dark',
+        viewport: { width: 320, height: 690 },
       },
     },
   ],
