@@ -11,7 +11,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   '@scure',
-  '@shopify/flash-list',
   'expo',
   'immer',
   'lucide-react-native',
