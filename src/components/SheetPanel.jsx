@@ -84,6 +84,7 @@ export function SheetPanel({
         </GestureDetector>
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
