@@ -17,17 +17,18 @@ export function splitFolds(examples) {
 
 /** Returns each corpus example with the `evidence` of a model that was not trained on its situation. */
 export function collectOutOfFoldEvidence(
-  { corpusExamples, lexiconExamples },
+  { corpusExamples, lexiconExamples, lexiconIndexes },
   random,
 ) {
   return splitFolds(corpusExamples).flatMap(
     ({ trainingExamples, validationExamples }) => {
-      const collectEvidence = createEvidenceCollector(
-        trainEmbedding(
+      const collectEvidence = createEvidenceCollector({
+        embedding: trainEmbedding(
           { corpusExamples: trainingExamples, lexiconExamples },
           random,
         ),
-      );
+        lexiconIndexes,
+      });
       return validationExamples.map(example => ({
         ...example,
         evidence: collectEvidence(example.text),

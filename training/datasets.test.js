@@ -1,9 +1,18 @@
 import { AREAS } from '../src/config/areas';
 import { tokenizeText } from '../src/features/triage/classifier/tokenize';
-import { LANGUAGE_CODES, readCorpus, readEvaluationSet } from './datasets.mjs';
+import {
+  LANGUAGE_CODES,
+  readAreaCorpus,
+  readAreaEvaluationSet,
+  readUrgencyCorpus,
+  readUrgencyEvaluationSet,
+} from './datasets.mjs';
 
-const corpus = readCorpus();
-const corpusTexts = new Set(corpus.map(({ words }) => words.join(' ')));
+const corpus = readAreaCorpus();
+const joinWords = ({ text }) => tokenizeText(text).join(' ');
+const trainingTexts = new Set(
+  [...corpus, ...readUrgencyCorpus()].map(joinWords),
+);
 
 it('has at least 3,000 distinct legal texts', () => {
   const legalTexts = corpus
@@ -11,6 +20,10 @@ it('has at least 3,000 distinct legal texts', () => {
     .map(({ text }) => text);
 
   expect(new Set(legalTexts).size).toBeGreaterThanOrEqual(3000);
+});
+
+it('keeps the urgency tags out of the texts', () => {
+  expect(corpus.filter(({ text }) => text.startsWith('['))).toEqual([]);
 });
 
 describe.each(LANGUAGE_CODES)('language %s', language => {
@@ -22,9 +35,12 @@ describe.each(LANGUAGE_CODES)('language %s', language => {
     expect(new Set(situationIndexes).size).toBeGreaterThanOrEqual(20);
   });
 
-  it('shares no text between the corpus and the evaluation set', () => {
-    const sharedItems = readEvaluationSet(language).filter(({ text }) =>
-      corpusTexts.has(tokenizeText(text).join(' ')),
+  it.each([
+    ['area', readAreaEvaluationSet],
+    ['urgency', readUrgencyEvaluationSet],
+  ])('trains on no text of the %s evaluation set', (_name, readSet) => {
+    const sharedItems = readSet(language).filter(item =>
+      trainingTexts.has(joinWords(item)),
     );
 
     expect(sharedItems).toHaveLength(0);

@@ -1,12 +1,19 @@
 import { execFileSync } from 'node:child_process';
 
+import { printTableHeader } from '../benchmarks/timing.mjs';
 import { AREAS } from '../src/config/areas.js';
 import { createEvidenceCollector } from '../src/features/triage/classifier/areaClassifier.js';
+import { AREA_MODEL } from '../src/features/triage/classifier/areaModel.generated.js';
 import { classifyIssue } from '../src/features/triage/classifier/classifyIssue.js';
 import { deserializeEmbedding } from '../src/features/triage/classifier/embedding/serialization.js';
-import { MODEL } from '../src/features/triage/classifier/model.generated.js';
 import { countValues } from '../src/features/triage/classifier/vectors.js';
-import { LANGUAGE_CODES, readEvaluationSet } from './datasets.mjs';
+import {
+  LABELLING_TIME,
+  LANGUAGE_CODES,
+  readAreaEvaluationSet,
+  readUrgencyDevelopmentSet,
+  readUrgencyEvaluationSet,
+} from './datasets.mjs';
 import {
   formatRate,
   printTable,
@@ -14,28 +21,31 @@ import {
   summarizeLanguage,
 } from './metrics.mjs';
 
-// The instant for which the evaluation set's urgency labels hold.
-const NOW = new Date('2027-02-01T10:00:00+03:00');
-
-const collectEvidence = createEvidenceCollector(
-  deserializeEmbedding(MODEL.embedding),
-);
+const collectEvidence = createEvidenceCollector({
+  embedding: deserializeEmbedding(AREA_MODEL.embedding),
+  lexiconIndexes: AREA_MODEL.lexiconIndexes,
+});
 const casesByLanguage = Object.fromEntries(
   LANGUAGE_CODES.map(language => [
     language,
-    readEvaluationSet(language).map(item => ({
+    readAreaEvaluationSet(language).map(item => ({
       ...item,
       evidence: collectEvidence(item.text),
-      result: classifyIssue(item.text, { now: NOW }),
+      result: classifyIssue(item.text, { now: LABELLING_TIME }),
     })),
   ]),
 );
 
-function summarizeUrgency(cases) {
+function summarizeUrgency(items) {
+  const cases = items.map(item => ({
+    ...item,
+    result: classifyIssue(item.text, { now: LABELLING_TIME }),
+  }));
   const highCases = cases.filter(({ urgency }) => urgency === 'high');
   const isRatedHigh = ({ result }) => result.urgency === 'high';
   const foundCount = highCases.filter(isRatedHigh).length;
   return {
+    texts: cases.length,
     right: formatRate(cases, item => item.result.urgency === item.urgency),
     'high texts': highCases.length,
     'high missed': highCases.length - foundCount,
@@ -74,9 +84,16 @@ for (const language of LANGUAGE_CODES) {
 printTable('Top area acceptable', LANGUAGE_CODES, language =>
   summarizeLanguage(casesByLanguage[language]),
 );
-printTable('Urgency', LANGUAGE_CODES, language =>
-  summarizeUrgency(casesByLanguage[language]),
-);
+for (const [setName, readSet] of [
+  ['urgency evaluation set', readUrgencyEvaluationSet],
+  ['area evaluation set', readAreaEvaluationSet],
+  ['development set', readUrgencyDevelopmentSet],
+]) {
+  printTable(`Urgency, ${setName}`, LANGUAGE_CODES, language =>
+    summarizeUrgency(readSet(language)),
+  );
+}
+printTableHeader();
 execFileSync(
   process.execPath,
   [...process.execArgv, '--jitless', 'benchmarks/classification.mjs'],

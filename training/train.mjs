@@ -1,5 +1,4 @@
-import { writeFileSync } from 'node:fs';
-
+// `npm run classifier:train -- [area | urgency]`. See docs/triage.md.
 import { decideArea } from '../src/features/triage/classifier/areaClassifier.js';
 import { serializeEmbedding } from '../src/features/triage/classifier/embedding/serialization.js';
 import { OFF_TOPIC } from '../src/features/triage/classifier/labels.js';
@@ -7,28 +6,18 @@ import { collectOutOfFoldEvidence } from './crossValidation.mjs';
 import {
   LANGUAGE_CODES,
   listLexiconExamples,
-  readCorpus,
+  readAreaCorpus,
+  readUrgencyCorpus,
 } from './datasets.mjs';
 import { fitCalibration } from './fitCalibration.mjs';
+import { indexLexicons } from './lexicons.mjs';
 import { printTable, summarizeLanguage } from './metrics.mjs';
 import { createRandom } from './random.mjs';
 import { trainEmbedding } from './trainEmbedding.mjs';
+import { trainUrgencyModel } from './trainUrgencyModel.mjs';
+import { writeModel } from './writeModel.mjs';
 
 const SEED = 1136;
-const MODEL_PATH = 'src/features/triage/classifier/model.generated.js';
-const SIGNIFICANT_DIGIT_COUNT = 5;
-
-function writeModel(model) {
-  const roundNumber = (_key, value) =>
-    typeof value === 'number'
-      ? Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT))
-      : value;
-  writeFileSync(
-    MODEL_PATH,
-    '// Written by `npm run classifier:train`. Do not edit.\n' +
-      `export const MODEL = ${JSON.stringify(model, roundNumber)};\n`,
-  );
-}
 
 function printCrossValidation(examples, coefficients) {
   const cases = examples.map(({ language, label, evidence }) => ({
@@ -46,17 +35,47 @@ function printCrossValidation(examples, coefficients) {
   );
 }
 
-const random = createRandom(SEED);
-const dataset = {
-  corpusExamples: readCorpus(),
-  lexiconExamples: listLexiconExamples(),
-};
-const outOfFoldExamples = collectOutOfFoldEvidence(dataset, random);
-const coefficients = fitCalibration(outOfFoldExamples, random);
-const embedding = trainEmbedding(dataset, random);
+function buildAreaModel() {
+  const random = createRandom(SEED);
+  const dataset = {
+    corpusExamples: readAreaCorpus(),
+    lexiconExamples: listLexiconExamples(),
+    lexiconIndexes: indexLexicons(),
+  };
+  const outOfFoldExamples = collectOutOfFoldEvidence(dataset, random);
+  const coefficients = fitCalibration(outOfFoldExamples, random);
+  const embedding = serializeEmbedding(trainEmbedding(dataset, random));
 
-writeModel({ coefficients, embedding: serializeEmbedding(embedding) });
-printCrossValidation(outOfFoldExamples, coefficients);
-console.log(
-  `Wrote ${MODEL_PATH}: ${embedding.ngrams.length} n-grams from ${dataset.corpusExamples.length} texts`,
-);
+  printCrossValidation(outOfFoldExamples, coefficients);
+  writeModel(
+    { coefficients, embedding, lexiconIndexes: dataset.lexiconIndexes },
+    { fileName: 'areaModel.generated.js', exportName: 'AREA_MODEL' },
+  );
+}
+
+function buildUrgencyModel() {
+  const examples = [...readAreaCorpus(), ...readUrgencyCorpus()];
+  writeModel(
+    serializeEmbedding(trainUrgencyModel(examples, createRandom(SEED))),
+    { fileName: 'urgencyModel.generated.js', exportName: 'URGENCY_MODEL' },
+  );
+}
+
+const [modelName] = process.argv.slice(2);
+switch (modelName) {
+  case undefined:
+    buildAreaModel();
+    buildUrgencyModel();
+    break;
+  case 'area':
+    buildAreaModel();
+    break;
+  case 'urgency':
+    buildUrgencyModel();
+    break;
+  default:
+    console.error(
+      `Expected model=area or model=urgency, got model=${modelName}.`,
+    );
+    process.exitCode = 2;
+}

@@ -1,18 +1,26 @@
 import {
   applyLinearLayer,
   createInputs,
-  EMBEDDING_DIMENSION,
   poolVectors,
 } from '../src/features/triage/classifier/embedding/embeddingModel.js';
-import { lookUpToken } from '../src/features/triage/classifier/embedding/ngrams.js';
+import {
+  createTokenLookup,
+  weighTokens,
+} from '../src/features/triage/classifier/embedding/ngrams.js';
 import { LABELS } from '../src/features/triage/classifier/labels.js';
 import {
   addScaledVector,
   computeSoftmax,
 } from '../src/features/triage/classifier/vectors.js';
 import { createAugmenter } from './augmentation.mjs';
-import { buildVocabulary } from './vocabulary.mjs';
+import {
+  countNgramDocuments,
+  createVocabulary,
+  listFrequentNgrams,
+} from './vocabulary.mjs';
 
+const EMBEDDING_DIMENSION = LABELS.length;
+const MAX_NGRAM_COUNT = 54_000;
 const EPOCH_COUNT = 6;
 const VECTOR_LEARNING_RATE = 6;
 const LAYER_LEARNING_RATE = 0.001;
@@ -28,14 +36,19 @@ function createLinearLayer() {
   });
 }
 
-function createCachedLookup(findRow) {
-  const cache = new Map();
-  return token => {
-    if (!cache.has(token)) {
-      cache.set(token, lookUpToken(token, findRow));
-    }
-    return cache.get(token);
-  };
+/** Selects the n-grams of the lexicon and the most frequent ones of the corpus. */
+function selectVocabulary({ corpusExamples, lexiconExamples }) {
+  const countDocuments = examples =>
+    countNgramDocuments(examples.map(({ words }) => weighTokens(words)));
+  const documentCounts = countDocuments(corpusExamples);
+  const ngrams = new Set([
+    ...countDocuments(lexiconExamples).keys(),
+    ...listFrequentNgrams(documentCounts),
+  ]);
+  return createVocabulary([...ngrams].slice(0, MAX_NGRAM_COUNT), {
+    documentCounts,
+    corpusSize: corpusExamples.length,
+  });
 }
 
 /** Takes one step of gradient descent on the cross-entropy of one example. */
@@ -68,7 +81,7 @@ function updateModel(model, { inputs, label, stepSize, rowLearningRates }) {
 
 /** Trains n-gram vectors and a linear layer by stochastic gradient descent, on freshly augmented examples. */
 export function trainEmbedding({ corpusExamples, lexiconExamples }, random) {
-  const { ngrams, findRow, inverseFrequencies } = buildVocabulary({
+  const { ngrams, findRow, inverseFrequencies } = selectVocabulary({
     corpusExamples,
     lexiconExamples,
   });
@@ -84,7 +97,7 @@ export function trainEmbedding({ corpusExamples, lexiconExamples }, random) {
     zeroPoint: 0,
     linearLayer: createLinearLayer(),
   };
-  const findToken = createCachedLookup(findRow);
+  const lookUpToken = createTokenLookup(findRow);
   const augmentWords = createAugmenter(corpusExamples, random);
   const weightedExamples = [
     ...corpusExamples.map(example => ({ example, weight: 1 })),
@@ -98,7 +111,7 @@ export function trainEmbedding({ corpusExamples, lexiconExamples }, random) {
     const decay = 1 - epoch / EPOCH_COUNT;
     for (const { example, weight } of random.shuffleItems(weightedExamples)) {
       updateModel(model, {
-        inputs: createInputs(augmentWords(example), findToken),
+        inputs: createInputs(weighTokens(augmentWords(example)), lookUpToken),
         label: example.label,
         stepSize: weight * decay,
         rowLearningRates,

@@ -14,8 +14,8 @@ const MIN_ALTERNATIVE_PROBABILITY = 0.002;
 const MIN_ALTERNATIVE_KEYWORD_SCORE = 1;
 
 /** Creates a function that returns the `Evidence` in a text. */
-export function createEvidenceCollector(embedding) {
-  const scoreKeywords = createKeywordScorer(word =>
+export function createEvidenceCollector({ embedding, lexiconIndexes }) {
+  const scoreKeywords = createKeywordScorer(lexiconIndexes, word =>
     isKnownWord(embedding, word),
   );
   return function collectEvidence(text) {

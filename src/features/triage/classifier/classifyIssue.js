@@ -1,6 +1,6 @@
 import { createEvidenceCollector, decideArea } from './areaClassifier.js';
+import { AREA_MODEL } from './areaModel.generated.js';
 import { deserializeEmbedding } from './embedding/serialization.js';
-import { MODEL } from './model.generated.js';
 import { assessUrgency } from './urgency/assessUrgency.js';
 
 // Created on first use, so that the app starts without indexing the model.
@@ -15,11 +15,12 @@ let collectEvidence = null;
  *   `area` is null when the calibrated `confidence` in the most likely area is below 0.4.
  */
 export function classifyIssue(text, { now = Date.now() } = {}) {
-  collectEvidence ??= createEvidenceCollector(
-    deserializeEmbedding(MODEL.embedding),
-  );
+  collectEvidence ??= createEvidenceCollector({
+    embedding: deserializeEmbedding(AREA_MODEL.embedding),
+    lexiconIndexes: AREA_MODEL.lexiconIndexes,
+  });
   return {
-    ...decideArea(collectEvidence(text), MODEL.coefficients),
+    ...decideArea(collectEvidence(text), AREA_MODEL.coefficients),
     urgency: assessUrgency(text, { now }).urgency,
   };
 }

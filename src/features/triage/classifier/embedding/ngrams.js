@@ -1,20 +1,33 @@
 import { countValues, getSublinearCount } from '../vectors.js';
 
+/** Starts a negated word. */
+export const NEGATION_MARKER = '!';
+
 const CHARACTER_NGRAM_LENGTHS = [4, 5];
 const MAX_WORD_LENGTH = 18;
 // Five letters approximate a stem in both languages.
-const BIGRAM_STEM_LENGTH = 5;
+const STEM_LENGTH = 5;
 const BIGRAM_WEIGHT = 0.5;
+
+function getStem(word) {
+  return word.slice(0, STEM_LENGTH);
+}
 
 /** Returns the n-gram that stands for the whole of `word`. */
 export function getWordNgram(word) {
   return `<${word.slice(0, MAX_WORD_LENGTH)}>`;
 }
 
-/** Returns the n-grams of a token: a word with its character n-grams, or a word bigram alone. */
+/**
+ * Returns the n-grams of a token: a word with its character n-grams, a word bigram alone, or the stem of a negated
+ * word, which so shares no n-gram with the plain word.
+ */
 export function listNgrams(token) {
   if (token.includes(' ')) {
     return [token];
+  }
+  if (token.startsWith(NEGATION_MARKER)) {
+    return [getStem(token)];
   }
   const wordNgram = getWordNgram(token);
   const ngrams = [wordNgram];
@@ -28,9 +41,10 @@ export function listNgrams(token) {
   return ngrams;
 }
 
-function listBigrams(words) {
-  const stems = words.map(word => word.slice(0, BIGRAM_STEM_LENGTH));
-  return stems.slice(1).map((stem, index) => `${stems[index]} ${stem}`);
+/** Returns each pair of words that lie `distance` positions apart. */
+export function listBigrams(words, distance = 1) {
+  const stems = words.map(getStem);
+  return stems.slice(distance).map((stem, index) => `${stems[index]} ${stem}`);
 }
 
 /** Returns `{ token, weight }` for each distinct word and word bigram. The words' weights have unit length. */
@@ -50,11 +64,20 @@ export function weighTokens(words) {
   }));
 }
 
-/** Returns the rows of the token's known n-grams, and the `scale` that keeps a long word from dominating. */
-export function lookUpToken(token, findRow) {
-  const ngrams = listNgrams(token);
-  return {
-    rows: ngrams.map(findRow).filter(row => row !== undefined),
-    scale: 1 / Math.sqrt(ngrams.length),
+/**
+ * Creates a caching function that returns the rows of a token's known n-grams, and the `scale` that keeps a long
+ * word from dominating.
+ */
+export function createTokenLookup(findRow) {
+  const cache = new Map();
+  return function lookUpToken(token) {
+    if (!cache.has(token)) {
+      const ngrams = listNgrams(token);
+      cache.set(token, {
+        rows: ngrams.map(findRow).filter(row => row !== undefined),
+        scale: 1 / Math.sqrt(ngrams.length),
+      });
+    }
+    return cache.get(token);
   };
 }

@@ -1,5 +1,4 @@
 // The bundled form of the embedding. Loading it runs no JavaScript loop, which is slow without a JIT compiler.
-import { EMBEDDING_DIMENSION } from './embeddingModel.js';
 
 // Each vector value is quantized to one printable ASCII character, 32 to 126.
 const ZERO_POINT = 79;
@@ -21,13 +20,14 @@ function groupNgrams(ngrams) {
 
 /** Returns a trained model as JSON data. The linear layer absorbs the quantization step. */
 export function serializeEmbedding({ ngrams, findRow, vectors, linearLayer }) {
+  const dimension = linearLayer.length;
   const step =
     vectors.reduce((max, value) => Math.max(max, Math.abs(value)), 0) /
     MAX_LEVEL;
 
   function encodeVector(ngram) {
-    const offset = findRow(ngram) * EMBEDDING_DIMENSION;
-    const vector = vectors.subarray(offset, offset + EMBEDDING_DIMENSION);
+    const offset = findRow(ngram) * dimension;
+    const vector = vectors.subarray(offset, offset + dimension);
     return String.fromCharCode(
       ...vector.map(value => ZERO_POINT + Math.round(value / step)),
     );

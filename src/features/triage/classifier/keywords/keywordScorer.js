@@ -1,49 +1,41 @@
 import { AREAS } from '../../../../config/areas.js';
 import { countValues, getSublinearCount } from '../vectors.js';
-import * as englishLexicon from './lexicon/en/index.js';
-import * as turkishLexicon from './lexicon/tr/index.js';
-import { createLexiconIndex } from './lexiconIndex.js';
 import { createSpellingCorrector } from './spellingCorrector.js';
 import { listEnglishStems, listTurkishStems } from './stems.js';
 import { createTermMatcher } from './termMatcher.js';
 
-export const LANGUAGES = {
-  en: {
-    lexicon: englishLexicon,
-    listStems: listEnglishStems,
-    maxSuffixLength: 3,
-  },
-  tr: {
-    lexicon: turkishLexicon,
-    listStems: listTurkishStems,
-    maxSuffixLength: 8,
-  },
-};
+/**
+ * One language's lexicon, as training indexes it.
+ *
+ * @typedef {object} LexiconIndex
+ * @property {[string, number][]} terms Each term with the index of its entry in `weightLists`.
+ * @property {{ areaIndex: number, weight: number }[][]} weightLists The entry of a neutral term is empty.
+ * @property {string[]} phrasePrefixes The leading words of every phrase.
+ * @property {string[]} correctableTerms The terms that a misspelled word may be corrected to.
+ */
 
-const MIN_CORRECTABLE_WEIGHT = 2;
+const MORPHOLOGY_BY_LANGUAGE = {
+  en: { listStems: listEnglishStems, maxSuffixLength: 3 },
+  tr: { listStems: listTurkishStems, maxSuffixLength: 8 },
+};
 const MAX_CORRECTION_COUNT = 40;
 
-function createLanguageMatcher({ lexicon, listStems, maxSuffixLength }) {
-  const lexiconIndex = createLexiconIndex(lexicon);
-  const { weightsByTerm } = lexiconIndex;
-  const correctableTerms = [...weightsByTerm.keys()].filter(term =>
-    weightsByTerm
-      .get(term)
-      .some(({ weight }) => weight >= MIN_CORRECTABLE_WEIGHT),
-  );
+function createLanguageMatcher(lexiconIndex, { listStems, maxSuffixLength }) {
+  const terms = new Map(lexiconIndex.terms);
+  const phrasePrefixes = new Set(lexiconIndex.phrasePrefixes);
   return {
-    weightsByTerm,
-    matchTerms: createTermMatcher(lexiconIndex, listStems),
-    correctSpelling: createSpellingCorrector(correctableTerms, {
+    getWeights: term => lexiconIndex.weightLists[terms.get(term)],
+    matchTerms: createTermMatcher({ terms, phrasePrefixes }, listStems),
+    correctSpelling: createSpellingCorrector(lexiconIndex.correctableTerms, {
       maxSuffixLength,
     }),
   };
 }
 
-function sumTermWeights(terms, weightsByTerm) {
+function sumTermWeights(terms, getWeights) {
   const scores = AREAS.map(() => 0);
   for (const [term, count] of countValues(terms)) {
-    for (const { areaIndex, weight } of weightsByTerm.get(term)) {
+    for (const { areaIndex, weight } of getWeights(term)) {
       scores[areaIndex] += weight * getSublinearCount(count);
     }
   }
@@ -54,10 +46,13 @@ function sumTermWeights(terms, weightsByTerm) {
  * Creates a function that returns the keyword score of each area, in the order of `AREAS`. It uses the language
  * whose lexicon covers more of the words.
  *
+ * @param {Record<string, LexiconIndex>} lexiconIndexes By language.
  * @param {(word: string) => boolean} isKnownWord Tells a correctly spelled word from a possible misspelling.
  */
-export function createKeywordScorer(isKnownWord) {
-  const matchers = Object.values(LANGUAGES).map(createLanguageMatcher);
+export function createKeywordScorer(lexiconIndexes, isKnownWord) {
+  const matchers = Object.entries(lexiconIndexes).map(([language, index]) =>
+    createLanguageMatcher(index, MORPHOLOGY_BY_LANGUAGE[language]),
+  );
 
   return function scoreKeywords(words) {
     const [{ matcher, terms, unmatchedWords }] = matchers
@@ -68,6 +63,6 @@ export function createKeywordScorer(isKnownWord) {
       .slice(0, MAX_CORRECTION_COUNT)
       .map(matcher.correctSpelling)
       .filter(Boolean);
-    return sumTermWeights([...terms, ...correctedTerms], matcher.weightsByTerm);
+    return sumTermWeights([...terms, ...correctedTerms], matcher.getWeights);
   };
 }

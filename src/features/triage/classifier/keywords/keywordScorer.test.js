@@ -1,9 +1,12 @@
 import { AREAS } from '../../../../config/areas';
+import { AREA_MODEL } from '../areaModel.generated';
 import { tokenizeText } from '../tokenize';
-import { createKeywordScorer, LANGUAGES } from './keywordScorer';
-import { parseTerms } from './lexiconIndex';
+import { createKeywordScorer } from './keywordScorer';
 
-const scoreKeywords = createKeywordScorer(word => word === 'probable');
+const scoreKeywords = createKeywordScorer(
+  AREA_MODEL.lexiconIndexes,
+  word => word === 'probable',
+);
 const scoreText = text => scoreKeywords(tokenizeText(text));
 
 function listMatchedAreas(text) {
@@ -57,25 +60,4 @@ it('gives a repeated term less than its full weight', () => {
   const getScore = text => Math.max(...scoreText(text));
 
   expect(getScore('visa visa visa')).toBeLessThan(3 * getScore('visa'));
-});
-
-describe.each(Object.keys(LANGUAGES))('the %s lexicon', language => {
-  const listTerms = area =>
-    Object.values(LANGUAGES[language].lexicon[area]).flatMap(parseTerms);
-
-  it('has only terms that the tokenizer can produce', () => {
-    const malformedTerms = AREAS.flatMap(listTerms).filter(
-      term => !/^[a-z0-9]+\$?( [a-z0-9]+\$?)*$/.test(term),
-    );
-
-    expect(malformedTerms).toEqual([]);
-  });
-
-  it('lists a term at most once per area', () => {
-    const repeatedTerms = AREAS.map(listTerms).flatMap(terms =>
-      terms.filter((term, index) => terms.indexOf(term) !== index),
-    );
-
-    expect(repeatedTerms).toEqual([]);
-  });
 });

@@ -3,7 +3,6 @@ import Fuse from 'fuse.js/basic';
 const MIN_WORD_LENGTH = 6;
 const MAX_WORD_LENGTH = 24;
 const MAX_CANDIDATE_COUNT = 4;
-const CORRECTABLE_TERM = /^[a-z]{6,}$/;
 // One edit in a term of 6 to 9 letters, and two in a longer one, at the start of the word.
 const FUSE_OPTIONS = { threshold: 0.21, distance: 30, isCaseSensitive: true };
 
@@ -26,14 +25,17 @@ function hasAtMostOneBit(mask) {
  */
 export function createSpellingCorrector(terms, { maxSuffixLength }) {
   const entriesByInitial = {};
-  for (const term of terms.filter(term => CORRECTABLE_TERM.test(term))) {
-    entriesByInitial[term[0]] ??= [];
-    entriesByInitial[term[0]].push({ term, letterMask: getLetterMask(term) });
+
+  function listEntries(initial) {
+    entriesByInitial[initial] ??= terms
+      .filter(term => term[0] === initial)
+      .map(term => ({ term, letterMask: getLetterMask(term) }));
+    return entriesByInitial[initial];
   }
 
   function listCandidates(word) {
     const absentLetterMask = ~getLetterMask(word);
-    return (entriesByInitial[word[0]] ?? [])
+    return listEntries(word[0])
       .filter(
         ({ term, letterMask }) =>
           hasAtMostOneBit(letterMask & absentLetterMask) &&

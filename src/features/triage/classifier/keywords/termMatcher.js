@@ -1,11 +1,12 @@
-import { EXACT_MARKER } from './lexiconIndex.js';
+/** Ends a lexicon word that matches only as written, with no suffix. */
+const EXACT_MARKER = '$';
 
 /**
  * Creates a function that finds lexicon terms in a list of words. The longest term wins at each position and
  * consumes its words, so "vergi cezası" is a tax term and no evidence of "ceza".
  */
 export function createTermMatcher(
-  { weightsByTerm, phrasePrefixes },
+  { terms: lexiconTerms, phrasePrefixes },
   listStems,
 ) {
   /** Returns the longest term that continues `prefix` at `wordIndex`, and the index after its last word. */
@@ -18,7 +19,7 @@ export function createTermMatcher(
         findLongestTerm(formsByWord, wordIndex + 1, `${term} `);
       if (phraseMatch && phraseMatch.endIndex > (longestMatch?.endIndex ?? 0)) {
         longestMatch = phraseMatch;
-      } else if (!longestMatch && weightsByTerm.has(term)) {
+      } else if (!longestMatch && lexiconTerms.has(term)) {
         longestMatch = { term, endIndex: wordIndex + 1 };
       }
     }

@@ -5,6 +5,11 @@ import {
   isPast,
   isPendingDate,
 } from './deadlineCues.js';
+import {
+  ENGLISH_DAY_OF_MONTH,
+  parseNumber,
+  TURKISH_DAY_OF_MONTH,
+} from './numbers.js';
 import { compilePattern } from './patterns.js';
 
 const MONTH_NAMES = [
@@ -22,7 +27,7 @@ const MONTH_NAMES = [
   'december|dec|aralik|aralig',
 ];
 const MONTH = `(${MONTH_NAMES.join('|')})`;
-const DAY = '(\\d{1,2})(?:st|nd|rd|th)?';
+const DAY = `(\\d{1,2}|(?<=the )${ENGLISH_DAY_OF_MONTH}|(?<=[iu]n )${TURKISH_DAY_OF_MONTH})(?:st|nd|rd|th)?`;
 const OPTIONAL_YEAR = '(?:,? ((?:19|20)\\d\\d))?';
 const CASE_SUFFIX = '(?:s?[iu]n?)?(?:[dty]?[ae]n?(?:ki)?)?\\b';
 const MAX_PAST_DAY_COUNT = 300;
@@ -33,7 +38,7 @@ function parseMonth(name) {
 
 /** Takes the parts as typed. Without a year, a date early in the year may mean next year. */
 function countDaysUntilDate(today, { day, month, year }) {
-  const date = { day: Number(day), month: Number(month) };
+  const date = { day: parseNumber(day), month: Number(month) };
   if (date.day < 1 || date.day > 31 || date.month < 1 || date.month > 12) {
     return NaN;
   }
@@ -126,10 +131,9 @@ export const DATE_RULES = [
   },
   {
     // the 5th, ayın 5'inde
-    pattern:
-      /(?<=\b(?:on|by|until|till|before|is|for) )the (\d\d?)(?:st|nd|rd|th)\b(?! (?:floor|time|day|amendment))|(?<!\bher )\bayin (\d\d?)(?!\d)\w*/g,
+    pattern: compilePattern`(?<=\b(?:on|by|until|till|before|after|is|for) )the (\d\d?(?=st|nd|rd|th)|${ENGLISH_DAY_OF_MONTH}(?=[,.]|$| at\b| of this))\w*\b(?! (?:floor|time|day|amendment))|(?<!\bher )\bayin (\d\d?(?!\d)|${TURKISH_DAY_OF_MONTH})\w*`,
     countDays([englishDay, turkishDay], today) {
-      const day = Number(englishDay ?? turkishDay);
+      const day = parseNumber(englishDay ?? turkishDay);
       const month = day < today.day ? today.month + 1 : today.month;
       return countDaysUntil(today, { month, day });
     },

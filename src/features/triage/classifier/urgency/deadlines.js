@@ -1,7 +1,11 @@
 import { DATE_RULES } from './dateRules.js';
 import { DURATION_RULE } from './durationRule.js';
 import { RELATIVE_DAY_RULES } from './relativeDayRules.js';
-import { findMentions, getSurroundingText } from './sentences.js';
+import {
+  areOverlapping,
+  findMentions,
+  getSurroundingText,
+} from './sentences.js';
 
 /**
  * @typedef {object} TimeRule
@@ -20,13 +24,6 @@ const MEDIUM_URGENCY_MAX_DAYS = 30;
 const NOTICE_ARRIVAL =
   /\b(?:received|served|notified|dated|notice|letter|papers|teblig|ihtar|ihbarname|yazi|kagit)/;
 const ARRIVAL_CONTEXT_WORD_COUNT = 6;
-
-function areOverlapping(first, second) {
-  return (
-    first.index < second.index + second.text.length &&
-    second.index < first.index + first.text.length
-  );
-}
 
 function findTimeExpressions(sentence, today) {
   const expressions = [];
@@ -66,8 +63,8 @@ function countDaysLeft({ rule, mention, dayCount }, daysSinceNotice) {
   return isRunning ? dayCount - daysSinceNotice : dayCount;
 }
 
-/** Returns `{ urgency, mention }` for each deadline in the next 30 days. */
-export function findDeadlineSignals(sentences, today) {
+/** @returns {import('./findings.js').Finding[]} Each time expression that may point into the next 30 days. */
+export function findDeadlines(sentences, today) {
   const expressions = sentences.flatMap(sentence =>
     findTimeExpressions(sentence, today),
   );
@@ -79,13 +76,11 @@ export function findDeadlineSignals(sentences, today) {
       daysLeft: countDaysLeft(expression, daysSinceNotice),
     }))
     .filter(
-      ({ rule, mention, daysLeft }) =>
-        daysLeft >= 0 &&
-        daysLeft <= MEDIUM_URGENCY_MAX_DAYS &&
-        rule.isDeadline(mention),
+      ({ daysLeft }) => daysLeft >= 0 && daysLeft <= MEDIUM_URGENCY_MAX_DAYS,
     )
-    .map(({ mention, daysLeft }) => ({
+    .map(({ rule, mention, daysLeft }) => ({
       urgency: daysLeft <= HIGH_URGENCY_MAX_DAYS ? 'high' : 'medium',
       mention,
+      isConfirmed: rule.isDeadline(mention),
     }));
 }

@@ -29,6 +29,10 @@ it.each([
   ['My permit expires on 25 February 2027', 'medium'],
   ['I have to be out by the 6th', 'high'],
   ['The hearing is on 15 June', 'low'],
+  ['The reply is due on the fourth of February', 'high'],
+  ['The deadline is February the twenty-first', 'medium'],
+  ['Temyiz süresi şubatın on beşinde doluyor', 'medium'],
+  ['Ayın dördüne kadar itiraz etmem gerekiyor', 'high'],
 ])('reads a date in words: %s is %s', (text, expected) => {
   expect(getUrgency(text)).toBe(expected);
 });
@@ -47,6 +51,8 @@ it.each([
   ['court is tommorow and i have no lawyer', 'high'],
   ['The deadline is today', 'high'],
   ['My visa expires this week', 'high'],
+  ["Can I still stop Thursday's eviction?", 'high'],
+  ['Pazartesiki duruşmaya gidemeyeceğim', 'high'],
   ['I have to move out by the end of the month', 'medium'],
 ])('reads a relative day: %s is %s', (text, expected) => {
   expect(getUrgency(text)).toBe(expected);
@@ -70,6 +76,9 @@ it.each([
   ['The hearing is in two weeks', 'medium'],
   ['I must reply within twenty-one days', 'medium'],
   ['They gave me 60 days to move', 'low'],
+  ['I must object within 30 days from today', 'medium'],
+  ['I have two and a half weeks to pay', 'medium'],
+  ['İki buçuk hafta içinde ödemem gerekiyor', 'medium'],
 ])('reads a period: %s is %s', (text, expected) => {
   expect(getUrgency(text)).toBe(expected);
 });

@@ -1,5 +1,6 @@
 import { ENGLISH_EVENTS } from './englishEvents.js';
 import { compilePattern } from './patterns.js';
+import { joinSentences } from './sentences.js';
 import { TURKISH_EVENTS } from './turkishEvents.js';
 
 /**
@@ -39,7 +40,7 @@ let turkishRules = null;
  * @returns {EventRule[]}
  */
 export function selectEventRules(sentences) {
-  const text = sentences.map(({ normalized }) => normalized).join(' ');
+  const text = joinSentences(sentences);
   const hasEnglish = ENGLISH_MARKER.test(text);
   const hasTurkish = TURKISH_MARKER.test(text);
   const rules = [];

@@ -101,8 +101,17 @@ it.each([
 });
 
 it.each([
+  'I was charged with theft but the case was dismissed',
+  'Hakkımda soruşturma açılmıştı, takipsizlik çıktı',
+])('ignores a concluded case: %s', text => {
+  expect(getUrgency(text)).toBe('low');
+});
+
+it.each([
   'Can I be arrested for an unpaid loan?',
   'Borç yüzünden tutuklanır mıyım?',
+  'If I were ever arrested, would I get an interpreter?',
+  'Bir gün gözaltına alınırsam aileme haber verirler mi?',
 ])('ignores a hypothetical event: %s', text => {
   expect(getUrgency(text)).toBe('low');
 });

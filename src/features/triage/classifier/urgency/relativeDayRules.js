@@ -18,8 +18,9 @@ const WEEKDAY_NAMES = [
   'saturday|cumartesi',
   'sunday|pazar',
 ];
-const WEEKDAY = `(${WEEKDAY_NAMES.join('|')})(?:y?[ae]|d[ae]n(?= once))?\\b`;
-const NEXT_WEEK = '(?:next week|haftaya|(?:gelecek|onumuzdeki) hafta(?:ya)?)';
+const WEEKDAY = `(${WEEKDAY_NAMES.join('|')})(?:y?[aeiu]|ki|(?<=day)s(?= (?:hearing|trial|court|eviction|deadline|sitting|auction|mediation|the day))|d[ae]n(?= (?:once|evvel|sonra)))?\\b`;
+const NEXT_WEEK =
+  '(?:(?:next|coming) weeks?|haftaya|(?:gelecek|onumuzdeki) hafta(?:ya|nin|ki)?|hafta basina)';
 
 function parseWeekday(name) {
   return WEEKDAY_NAMES.findIndex(names => names.split('|').includes(name));
@@ -63,36 +64,38 @@ export const RELATIVE_DAY_RULES = [
   },
   {
     // Without a preposition or a time, "wed" is the normalized "we'd".
-    pattern: /\bwed\b(?:(?<=\b(?:on|by|this|until) wed)|(?= \d))/g,
+    pattern: /\bwed\b(?:(?<=\b(?:on|by|this|coming|until) wed)|(?= \d))/g,
     countDays: (_groups, today) => countDaysUntilWeekday('wednesday', today),
     isDeadline: isPendingDate,
   },
   {
-    pattern: /\b(?:day after tomorrow|obur ?gun\w*|yarindan sonra)\b/g,
+    pattern:
+      /\b(?:day after (?:tomorrow|next)|obur(?:su)? ?gun\w*|yarindan sonra)\b/g,
     countDays: () => 2,
     isDeadline: isLimitOrCued,
   },
   {
-    pattern: /\b(?:tom+or+ows?|tmrw?|yarin(?:a|ki)?(?! (?:bir|obur) ?gun))\b/g,
+    pattern:
+      /\b(?:tom+or+ows?|tmrw?|yarin(?:a|ki|dan|mis)?(?! (?:bir|obur) ?gun))\b/g,
     countDays: () => 1,
     isDeadline: isLimitOrCued,
   },
   {
     pattern:
-      /\b(?:today|tonight|midnight|this (?:afternoon|evening)|end of (?:the )?day|eod|(?<=by )(?:noon|\d\d? ?pm(?= or\b))|(?:oglene?|saat \d\d?y?[ae])(?= kadar (?:imza|ode|cevap|yatir|bosalt))|close of business|mesai bitimine|bu ?gun|bu (?:aksam|gece)\w*|aksama(?<!sabahtan aksama))\b/g,
+      /\b(?:(?<!days from )todays?|tonight|midnight|(?:only )?hours away|this (?:afternoon|evening)|end of (?:the )?day|eod|(?<=by )(?:noon|morning|\d\d? ?pm(?! (?:on|every)\b))|(?<!sabahtan )(?:ogle(?:ne?|ye)|saat \w+[ae])(?= kadar)|ogleden (?:once|sonra)|birazdan|saatler(?= kaldi)|close of business|mesai (?:bitimine|bitmeden)|bu ?gun(?:mus|ku|e)?|bu (?:aksam|gece)\w*|aksama(?<!sabahtan aksama))\b/g,
     countDays: () => 0,
     isDeadline: isDemandedDate,
   },
   {
     pattern:
-      /\b(?:in the (?:morning|am)|sabaha?|any (?:day|minute|moment)|her an)\b/g,
+      /\b(?:(?:in|until|for) the (?:morning|am)|sabah(?:a|ki)?|any (?:day|minute|moment)|her an)\b/g,
     countDays: () => 1,
     isDeadline: isProceedingDate,
   },
   {
     // A time limit that is ending, or that has just ended.
     pattern:
-      /\b(?:about to (?:run out|expire|end|pass)|(?:almost|nearly) (?:up|over|expired)|running out|(?:was|passed|expired|ended) yesterday|(?:dolmak|bitmek|gecmek) uzere|dun (?:doldu|bitti)|son gunu?(?:m|ndeyi[mz])|az kaldi)\b/g,
+      /\b(?:about to (?:run out|expire|end|pass)|(?:almost|nearly) (?:up|over|expired)|running out|(?:was|passed|expired|ended) yesterday|(?:dolmak|bitmek|gecmek) uzere|dun (?:doldu|bitti)|son (?:gunu?m|gunundeyi[mz]|haftasindayi[mz])|az kaldi)\b/g,
     countDays: () => 0,
     isDeadline: hasNearbyTimeLimit,
   },
@@ -105,9 +108,15 @@ export const RELATIVE_DAY_RULES = [
   },
   {
     pattern:
-      /\b(?:end of (?:the |this )?week|this week(?:end)?|the weekend|bu hafta(?: sonu\w*)?|hafta ?sonuna)\b/g,
+      /\b(?:end of (?:the |this )?week|this week(?:end)?|the weekend|within the week|bu hafta(?: sonu\w*|nin)?|hafta ?(?:sonuna|ortasina|bitmeden))\b/g,
     countDays: (_groups, today) => countDaysUntilNextWeek(today) - 1,
     isDeadline: isDemandedDate,
+  },
+  {
+    pattern: /\bweek after next\b/g,
+    countDays: (_groups, today) =>
+      countDaysUntilNextWeek(today) + DAYS_PER_WEEK,
+    isDeadline: isLimitOrCued,
   },
   {
     pattern: compilePattern`\b${NEXT_WEEK}\b`,
@@ -116,13 +125,13 @@ export const RELATIVE_DAY_RULES = [
   },
   {
     pattern:
-      /\b(?:end of (?:the |this )?month|(?:bu )?ay(?:in)? ?sonu(?:na|nda)?)\b/g,
+      /\b(?:end of (?:the |this )?month|month(?: i)?s out|ay (?:bitmeden|cikmadan)|(?:bu )?ay(?:in)? ?sonu(?:na|nda)?)\b/g,
     countDays: (_groups, today) =>
       countDaysUntil(today, { month: today.month + 1, day: 0 }),
     isDeadline: isPendingDate,
   },
   {
-    pattern: /\b(?:next month|(?:gelecek|onumuzdeki) ay|ay ?basina)\b/g,
+    pattern: /\b(?:next month|(?:gelecek|onumuzdeki) ay(?:in)?|ay ?basina)\b/g,
     countDays: (_groups, today) =>
       countDaysUntil(today, { month: today.month + 1, day: 1 }),
     isDeadline: isProceedingDate,

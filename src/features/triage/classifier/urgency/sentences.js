@@ -5,6 +5,7 @@ import { correctKeywords } from './spelling.js';
 const SENTENCE_BOUNDARY = /[!?;\n]|\.\s(?!\d)/;
 const OUTER_PUNCTUATION = /^[("“'‘]+|[)"”'’.,:]+$/g;
 const CONTEXT_LENGTH = 90;
+const MAX_PASSAGE_WORD_COUNT = 20;
 
 /**
  * Words that a pattern matched, with the normalized text on each side.
@@ -51,6 +52,14 @@ export function findMentions(sentence, globalPattern) {
   });
 }
 
+export function areOverlapping(first, second) {
+  return (
+    first.sentence === second.sentence &&
+    first.index < second.index + second.text.length &&
+    second.index < first.index + first.text.length
+  );
+}
+
 /** Returns `mention` with up to `wordCount` words on each side. */
 export function getSurroundingText({ text, before, after }, wordCount) {
   const wordsBefore = before.split(' ').slice(-wordCount - 1);
@@ -66,4 +75,30 @@ export function quoteMention({ text, sentence, index }) {
     .slice(startIndex, startIndex + text.trim().split(' ').length)
     .join(' ')
     .replace(OUTER_PUNCTUATION, '');
+}
+
+/**
+ * Returns a short sentence whole, and a long one as passages that overlap by half, since some people never punctuate.
+ *
+ * @returns {Mention[]}
+ */
+export function splitPassages(sentence) {
+  const words = sentence.normalized.split(' ');
+  const stride = MAX_PASSAGE_WORD_COUNT / 2;
+  const passageCount = Math.max(1, Math.ceil(words.length / stride) - 1);
+  return Array.from({ length: passageCount }, (_value, passageIndex) => {
+    const startIndex = passageIndex * stride;
+    return {
+      text: words
+        .slice(startIndex, startIndex + MAX_PASSAGE_WORD_COUNT)
+        .join(' '),
+      sentence,
+      index: [...words.slice(0, startIndex), ''].join(' ').length,
+    };
+  });
+}
+
+/** Returns the normalized text of all `sentences`, with a comma between two. */
+export function joinSentences(sentences) {
+  return sentences.map(({ normalized }) => normalized).join(', ');
 }

@@ -10,6 +10,7 @@ const KEYWORDS = `
 const INFORMAL_SPELLINGS = {
   '2moro': 'tomorrow', '2morrow': 'tomorrow', tomoz: 'tomorrow', '2day': 'today', tonite: 'tonight',
   prision: 'prison', deprot: 'deport', custudy: 'custody', kil: 'kill', thu: 'thursday', thur: 'thursday', tue: 'tuesday',
+  wendsday: 'wednesday', wk: 'week', wks: 'weeks', nxt: 'next', yrn: 'yarin',
   pzt: 'pazartesi', cmt: 'cumartesi', icersinde: 'icerisinde', icerde: 'iceride', tehtit: 'tehdit', teblikat: 'tebligat', bi: 'bir',
 };
 

@@ -108,7 +108,7 @@ const NOTICES_AND_LAWSUITS = [
   /(?:noterden|mahkeme\w*den|savciliktan|dairesinden|icradan|idaresinden|maliyeden|avukat\w*[dt]an) (?:\w+ ){0,3}(?:yazi|kagi[td]|evrak|mektup|zarf|bildirim)|(?:vergi cezasi|ret karari|red karari) (?:gel|kes|veril)/,
   /(?:karari?|ceza(?:si)?|yazi(?:si)?|davet\w*) gel[dm]|sari zarf|icralik ol[dm]|icra dosyasi (?:\w+ )?(?:var|gorun|acil|cik)|(?:bloke|serhi?|haciz) (?:kon|koy|uygulan)[dmu]|dava et(?:ti|mis)|inceleme\w* basla[dt]|(?:savciliga|karakola) (?:\w+ )?sikayet et(?:ti|mis)(?:ler)?\b|ifade vermem|(?:uzlastirmaci|arabulucu)\w* ara[dm]/,
   { pattern: /red+edil[dm]|iptal edil[dm]/, cues: [FOREIGN_STATUS] },
-  /(?:mahkeme|icra) (?:kagi[td]|evrak)|mahkemeye cagi?r|resmi yazi|noterden (?:\w+ )?uyari|dilekcesi (?:gel|gonder)[dm]|hakkimda (?:sorusturma|sikayet) var|yasal taki\w+ basla/,
+  /(?:mahkeme|icra) (?:kagi[td]|evrak)|mahkemeye cagi?r|resmi yazi|noterden (?:\w+ )?uyari|dilekcesi (?:gel|gonder)[dm]|hakkimda (?:sorusturma|sikayet) var|yasal taki\w+ basla|yargilan(?:iyor|di)/,
 ];
 
 export const TURKISH_EVENTS = {
