@@ -2,6 +2,7 @@ import { isPast } from './deadlineCues.js';
 import {
   areOverlapping,
   getSurroundingText,
+  splitClauses,
   splitPassages,
 } from './sentences.js';
 
@@ -36,21 +37,27 @@ function listDeadlineCandidates(deadlines) {
     }));
 }
 
-/** Omits a passage whose event the rules dismissed: they judge a negation better than the model does. */
+function createEventCandidate(kind, mention) {
+  const urgency = kind === 'urgent' ? 'high' : 'medium';
+  return { kind, urgency, mention, context: mention.text };
+}
+
+/**
+ * The rules judge a negation better than the model does. So a passage with an event that they dismissed is no notice,
+ * and only its other clauses can be urgent.
+ */
 function listPassageCandidates(sentences, events) {
   const dismissedEvents = events.filter(({ isConfirmed }) => !isConfirmed);
-  return sentences
-    .flatMap(splitPassages)
-    .filter(
-      passage =>
-        !dismissedEvents.some(({ mention }) =>
-          areOverlapping(mention, passage),
-        ),
-    )
-    .flatMap(mention => [
-      { kind: 'urgent', urgency: 'high', mention, context: mention.text },
-      { kind: 'notice', urgency: 'medium', mention, context: mention.text },
-    ]);
+  const isDismissed = part =>
+    dismissedEvents.some(({ mention }) => areOverlapping(mention, part));
+
+  return sentences.flatMap(splitPassages).flatMap(passage =>
+    isDismissed(passage)
+      ? splitClauses(passage)
+          .filter(clause => !isDismissed(clause))
+          .map(clause => createEventCandidate('urgent', clause))
+      : ['urgent', 'notice'].map(kind => createEventCandidate(kind, passage)),
+  );
 }
 
 /**

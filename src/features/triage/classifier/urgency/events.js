@@ -6,14 +6,14 @@ import { findMentions, getSurroundingText } from './sentences.js';
 const NEGATION_BEFORE =
   /\b(?:no|not|never|nobody|no one|noone|neither|nor|without|(?:was|were|is|are|has|have|had|did|does|do)nt) (?:(?:was|were|is|has|have|had|been|be|being|get|got|gotten|received?|made?|under|any|an?|the|ever|yet|even|actually|formally|officially|of us|\w+ or) )*$/;
 const HYPOTHESIS_BEFORE =
-  /\b(?:(?:can|could|would|will|might) (?:i|we|he|she|you|they|someone|a person) (?:\w+ )?(?:be|get)|(?:could|would|might) (?:be|get)|if (?:i|we|he|she|you|someone|a person) (?:ever )?(?:gets?|were)(?: ever)?|(?:suppose|supposing|hypothetically|farz edelim|diyelim ki)(?: \w+)?|avoid (?:being|getting)|used to) $/;
+  /\b(?:(?:can|could|would|will|might) (?:i|we|he|she|you|they|someone|a person) (?:\w+ )?(?:be|get)|(?:could|would|might) (?:be|get)|if (?:i|we|he|she|you|someone|a person) (?:ever )?(?:gets?|were)(?: ever)?|^(?:suppose|supposing|hypothetically|farz edelim|diyelim ki)(?: \w+)?|avoid (?:being|getting)|used to) $/;
 
 // Turkish negates a verb with -ma/-me, and a noun with a following "yok" or "değil".
 const NEGATION_AFTER =
   /^\w*(?: (?:falan|filan|da|de|henuz|hic|daha|karari|durumu|islemi|(?:veya|ya da) \w+))*(?: (?:yok(?:tu|tur)?\b|degil|soz konusu degil)| (?:al|alin|ol|gel|edil|et|kal|cik|yapil|yasan|veril|ulas|gonderil|gonder|bulun)m(?:[ae](?:di|mis|makta)|[iu]yor))/;
 const NEGATED_VERB = /m(?:[ae](?:di|mis|z\b)|[iu]yor)\w*$/;
 const HYPOTHESIS_AFTER =
-  /^\w*(?: (?:al|gel|cik|edil|ol)\w*)?(?:(?<=[aeiu]r) ?m[iu](?!s)|(?<=[iu]rs[ae][mk])\b)/;
+  /^\w*(?: (?:al|gel|cik|edil|ol)\w*)?(?<=[aeiu]r) ?m[iu](?!s)|^\w*(?: (?:alin|edil)\w*)?(?<=[ln][iu]rs[ae][mk])\b/;
 // "Can güvenliğim yok" and "bırakmıyorlar" are negative in form, and report an event.
 const NEGATIVE_FORM_EVENT = /^can guvenli|\b(?:birak|sal)(?:il)?m/;
 
@@ -33,10 +33,9 @@ const STILL_CURRENT = joinPatterns([
   /still|since|again|now\b|today|tonight|yesterday|last (?:night|week)|this (?:morning|week)|(?:hours?|days?) ago/,
   /hala|halen|beri|yine|tekrar|simdi|su ?an|bugun|dun\b|bu (?:sabah|gece|aksam|hafta)|(?:gun|saat) once|(?!istiyor)\w+yor/,
 ]);
-const CONCLUSION = joinPatterns([
-  /acquitted|(?:case|charges?|lawsuit) (?:was|were|got) (?:dismissed|dropped|closed)/,
-  /beraat (?:et|al)[dt]|takipsizlik (?:cik|veril)[dt]|dosya kapand/,
-]);
+// Directly after the event, since a later conclusion may be that of another case.
+const CONCLUSION_AFTER =
+  /^\w*(?: \w+)?,? (?:but the (?:case|charges?) (?:was|were) (?:dismissed|dropped)|(?:ve |ama )?(?:beraat (?:ettim|aldim)|takipsizlik (?:cikti|verildi)))/;
 const DATE_CONTEXT_WORD_COUNT = 7;
 const CUE_CONTEXT_WORD_COUNT = 8;
 
@@ -78,7 +77,7 @@ function isLongPast(mention, today) {
 
 /** The end of one case does not end a detention or a danger. */
 function isConcluded({ after }, urgency) {
-  return urgency === 'medium' && CONCLUSION.test(after);
+  return urgency === 'medium' && CONCLUSION_AFTER.test(after);
 }
 
 function isCurrentFact(mention, urgency, today) {

@@ -108,6 +108,28 @@ it.each([
 });
 
 it.each([
+  'I am being sued although the charges were dropped',
+  'Bana yeni dava açıldı, eski dosya kapandı',
+  'Hakkımda dava açıldı, ortağım beraat etti',
+])('counts a lawsuit beside another case that is concluded: %s', text => {
+  expect(getUrgency(text)).toBe('medium');
+});
+
+it.each([
+  'I suppose they arrested my son, he is not answering',
+  'Eşim beni öldürecek gelirsem',
+])('counts an event that only resembles a hypothesis: %s', text => {
+  expect(getUrgency(text)).toBe('high');
+});
+
+it.each([
+  'I have not received a summons, he put his hands round my neck last night',
+  'He was not arrested but he put his hands round my neck',
+])('finds danger in the clause after a negated event: %s', text => {
+  expect(getUrgency(text)).toBe('high');
+});
+
+it.each([
   'Can I be arrested for an unpaid loan?',
   'Borç yüzünden tutuklanır mıyım?',
   'If I were ever arrested, would I get an interpreter?',

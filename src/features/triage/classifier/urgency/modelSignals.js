@@ -23,7 +23,7 @@ function getThreshold(kind, textLength) {
   );
 }
 
-/** Returns `{ urgency, mention }` for each signal that the trained model finds, the surest first. Takes the result of `applyRules`. */
+/** Returns `{ urgency, mention }` for each signal that the trained model finds, by descending logit. Takes the result of `applyRules`. */
 export function findModelSignals(ruleResult) {
   model ??= deserializeEmbedding(URGENCY_MODEL);
   const text = joinSentences(ruleResult.sentences);

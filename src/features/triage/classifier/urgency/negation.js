@@ -1,6 +1,6 @@
 import { NEGATION_MARKER } from '../embedding/ngrams.js';
+import { CLAUSE_BOUNDARY } from './sentences.js';
 
-const CLAUSE_BOUNDARY = /[,:]| (?:but|and|so|ama|fakat|ancak|ve) /;
 const WORD = /[a-z0-9]+/g;
 const ENGLISH_NEGATOR =
   /^(?:no|not|never|nobody|nothing|neither|nor|(?:was|were|is|are|has|have|had|did|does)nt)$/;

@@ -3,6 +3,7 @@ import { correctKeywords } from './spelling.js';
 
 // A full stop before a digit may end an abbreviation: "Feb. 5".
 const SENTENCE_BOUNDARY = /[!?;\n]|\.\s(?!\d)/;
+export const CLAUSE_BOUNDARY = /[,:]| (?:but|and|so|ama|fakat|ancak|ve) /;
 const OUTER_PUNCTUATION = /^[("“'‘]+|[)"”'’.,:]+$/g;
 const CONTEXT_LENGTH = 90;
 const MAX_PASSAGE_WORD_COUNT = 20;
@@ -95,6 +96,16 @@ export function splitPassages(sentence) {
       sentence,
       index: [...words.slice(0, startIndex), ''].join(' ').length,
     };
+  });
+}
+
+/** @returns {Mention[]} */
+export function splitClauses({ text, sentence, index }) {
+  let endIndex = index;
+  return text.split(CLAUSE_BOUNDARY).map(clause => {
+    const startIndex = sentence.normalized.indexOf(clause, endIndex);
+    endIndex = startIndex + clause.length;
+    return { text: clause, sentence, index: startIndex };
   });
 }
 
