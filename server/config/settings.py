@@ -52,7 +52,6 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "terazi.core.middleware.RequestMetadataMiddleware",
     "django.middleware.security.SecurityMiddleware",
-    "terazi.core.middleware.JsonGZipMiddleware",
 ]
 ROOT_URLCONF = "config.urls"
 ASGI_APPLICATION = "config.asgi.application"

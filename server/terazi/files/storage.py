@@ -1,4 +1,4 @@
-"""Keeps the file storage in step with the database. No storage call holds a connection."""
+"""Keeps the file storage consistent with the database. No storage call holds a connection."""
 
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
@@ -42,6 +42,10 @@ def store_files(files_by_storage_ref: Mapping[str, File]) -> Iterator[None]:
         for deletion in deletions:
             delete_file_on_commit(deletion.storage_ref)
         raise
+
+
+def is_file_pending_deletion(storage_ref: str) -> bool:
+    return FileDeletion.objects.filter(storage_ref=storage_ref).exists()
 
 
 def open_file(storage_ref: str) -> File:

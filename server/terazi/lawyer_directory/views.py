@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.utils.decorators import method_decorator
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -8,8 +9,10 @@ from rest_framework.views import APIView
 from terazi.consultations.availability import list_open_slots
 from terazi.core.serializers import validate_input
 from terazi.lawyer_directory import selectors, serializers
+from terazi.lawyer_directory.compression import compress_response
 
 
+@method_decorator(compress_response, name="dispatch")
 class LawyerListView(APIView):
     @extend_schema(
         operation_id="listLawyers",
@@ -28,6 +31,7 @@ class LawyerView(APIView):
         return Response(serializers.LawyerSerializer(lawyer).data)
 
 
+@method_decorator(compress_response, name="dispatch")
 class SlotListView(APIView):
     @extend_schema(operation_id="listSlots", responses=serializers.SlotSerializer(many=True))
     def get(self, request: Request, lawyer_id: UUID) -> Response:

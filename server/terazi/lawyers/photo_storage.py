@@ -9,7 +9,12 @@ from PIL import ImageOps
 from rest_framework.exceptions import NotFound
 
 from terazi.core.database import release_database_connection
-from terazi.files.storage import delete_file_on_commit, open_file, store_files
+from terazi.files.storage import (
+    delete_file_on_commit,
+    is_file_pending_deletion,
+    open_file,
+    store_files,
+)
 from terazi.lawyers.choices import PhotoSize
 from terazi.lawyers.images import decode_photo, encode_jpeg
 
@@ -35,10 +40,11 @@ def store_photo(upload: File) -> Iterator[UUID]:
 
 
 def read_photo(*, photo_id: UUID, size: str) -> bytes:
-    if size not in PhotoSize.values:
+    storage_ref = _get_storage_ref(photo_id, size)
+    if size not in PhotoSize.values or is_file_pending_deletion(storage_ref):
         raise NotFound
     try:
-        with open_file(_get_storage_ref(photo_id, size)) as file:
+        with open_file(storage_ref) as file:
             return file.read()
     except FileNotFoundError as error:
         raise NotFound from error

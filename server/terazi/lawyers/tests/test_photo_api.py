@@ -70,3 +70,11 @@ def test_account_deletion_deletes_photo(profile, lawyer_api, django_capture_on_c
         delete_user_data(user=profile.user)
 
     assert lawyer_api.get(url).status_code == 404
+
+
+def test_deleted_photo_is_not_served_while_its_file_awaits_the_worker(profile, lawyer_api):
+    url = upload_photo(lawyer_api, create_photo_upload())["photoUrl"]
+
+    delete_user_data(user=profile.user)
+
+    assert lawyer_api.get(url).status_code == 404
