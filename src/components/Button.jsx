@@ -18,7 +18,7 @@ const VARIANT_COLORS = {
   dangerGhost: { foreground: 'danger' },
 };
 
-/** A pill button. While `loading` it shows a spinner and ignores presses. Large text displaces its `icon`. */
+/** A pill button. While `loading` it shows a spinner and ignores presses. It omits `icon` at a large font scale. */
 export function Button({
   label,
   variant = 'primary',

@@ -118,8 +118,12 @@ export function createCallSession({
     });
   }
 
-  function startAudioSession() {
-    return callAudio.startSession({
+  async function startCall(keys, signal) {
+    await startConnection(keys, signal);
+    if (signal.aborted) {
+      return;
+    }
+    await callAudio.startSession({
       isVideo,
       notification: {
         title: i18n.t('calls:notification.title'),
@@ -146,11 +150,12 @@ export function createCallSession({
         leaveCall('lobby');
         return;
       }
-      // The camera is slow to open, and its track can be attached at any time.
-      await Promise.all([startConnection(keys, signal), openDevices()]);
-      if (!signal.aborted) {
-        await startAudioSession();
+      await callAudio.requestHeadsetPermission();
+      if (signal.aborted) {
+        return;
       }
+      // The camera is slow to open, and its track can be attached at any time.
+      await Promise.all([startCall(keys, signal), localMedia.open()]);
     } catch (error) {
       if (!signal.aborted) {
         handleError(error);
