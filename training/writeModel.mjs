@@ -9,13 +9,17 @@ function roundNumber(_key, value) {
     : value;
 }
 
-/** Writes `model` as a module of the app that exports it as `exportName`. */
+/** Writes `model` as a module that exports it as `exportName`. JSON parses faster than an object literal. */
 export function writeModel(model, { fileName, exportName }) {
+  const escapedJson = JSON.stringify(model, roundNumber).replace(
+    /['\\]/g,
+    '\\$&',
+  );
   const filePath = `${MODEL_DIRECTORY}/${fileName}`;
   writeFileSync(
     filePath,
     '// Written by `npm run classifier:train`. Do not edit.\n' +
-      `export const ${exportName} = ${JSON.stringify(model, roundNumber)};\n`,
+      `export const ${exportName} = JSON.parse('${escapedJson}');\n`,
   );
   console.log(`Wrote ${filePath}`);
 }
