@@ -10,6 +10,7 @@ from django.utils import timezone
 from rest_framework.generics import get_object_or_404
 
 from terazi.accounts.models import User
+from terazi.accounts.selectors import lock_user
 from terazi.consultations import constants, errors, policies
 from terazi.consultations.availability import get_online_condition, is_offered_slot
 from terazi.consultations.choices import Action, EndReason, Mode, Status
@@ -99,7 +100,7 @@ def _lock_participants(*, lawyer_id: UUID | Subquery, client_id: UUID) -> Lawyer
     """The exclusion constraints alone also prevent an overlap, but can deadlock in doing so."""
     lawyers = LawyerProfile.objects.verified().select_for_update(no_key=True)
     lawyer = get_object_or_404(lawyers, pk=lawyer_id)
-    get_object_or_404(User.objects.select_for_update(no_key=True).only("id"), id=client_id)
+    lock_user(client_id)
     return lawyer
 
 

@@ -8,6 +8,7 @@ from django.shortcuts import get_object_or_404
 
 from terazi.accounts.codes import reauthenticate_user
 from terazi.accounts.models import User
+from terazi.accounts.selectors import lock_user
 from terazi.core.errors import IdConflictError
 from terazi.core.events import publish_event
 from terazi.encryption.errors import ReauthenticationRequiredError
@@ -31,7 +32,7 @@ def create_key(
         reauthenticate_user(user=user, **reauthentication)
 
     with transaction.atomic():
-        _lock_user(user)
+        lock_user(user.id)
         if repeated_key.exists():
             return
         if EncryptionKey.objects.filter(id=key_id).exists():
@@ -63,7 +64,7 @@ def create_key_backup(
         reauthenticate_user(user=user, **reauthentication)
 
     with transaction.atomic():
-        _lock_user(user)
+        lock_user(user.id)
         key = require_current_key(user=user, key_id=key_id)
         if KeyBackup.objects.filter(id=backup_id).exists():
             if repeated_backup.exists():
@@ -89,11 +90,6 @@ def remove_key_backup(*, user: User, backup_id: UUID, code_id: UUID, code: str) 
     reauthenticate_user(user=user, code_id=code_id, code=code)
     backup.delete()
     _publish_keys_changed(user)
-
-
-def _lock_user(user: User) -> None:
-    """Serialize the writes to the keys and backups of `user`, who may have no key row yet."""
-    get_object_or_404(User.objects.select_for_update(no_key=True).only("id"), id=user.id)
 
 
 def _publish_keys_changed(user: User) -> None:
