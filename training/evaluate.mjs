@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { printTableHeader } from '../benchmarks/timing.mjs';
 import { AREAS } from '../src/config/areas.js';
 import { createEvidenceCollector } from '../src/features/triage/classifier/areaClassifier.js';
-import { AREA_MODEL } from '../src/features/triage/classifier/areaModel.generated.js';
+import { AREA_MODEL_JSON } from '../src/features/triage/classifier/areaModel.generated.js';
 import { classifyIssue } from '../src/features/triage/classifier/classifyIssue.js';
 import { deserializeEmbedding } from '../src/features/triage/classifier/embedding/serialization.js';
 import { countValues } from '../src/features/triage/classifier/vectors.js';
@@ -21,9 +21,10 @@ import {
   summarizeLanguage,
 } from './metrics.mjs';
 
+const { embedding, lexiconIndexes } = JSON.parse(AREA_MODEL_JSON);
 const collectEvidence = createEvidenceCollector({
-  embedding: deserializeEmbedding(AREA_MODEL.embedding),
-  lexiconIndexes: AREA_MODEL.lexiconIndexes,
+  embedding: deserializeEmbedding(embedding),
+  lexiconIndexes,
 });
 const casesByLanguage = Object.fromEntries(
   LANGUAGE_CODES.map(language => [

@@ -1,9 +1,9 @@
 import { AREAS } from '../src/config/areas';
-import { AREA_MODEL } from '../src/features/triage/classifier/areaModel.generated';
+import { AREA_MODEL_JSON } from '../src/features/triage/classifier/areaModel.generated';
 import { indexLexicons, LEXICONS, parseTerms } from './lexicons.mjs';
 
 it('bundles the current lexicons; run `npm run classifier:train` if not', () => {
-  expect(AREA_MODEL.lexiconIndexes).toEqual(indexLexicons());
+  expect(JSON.parse(AREA_MODEL_JSON).lexiconIndexes).toEqual(indexLexicons());
 });
 
 describe.each(Object.keys(LEXICONS))('the %s lexicon', language => {

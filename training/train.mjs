@@ -49,7 +49,7 @@ function buildAreaModel() {
   printCrossValidation(outOfFoldExamples, coefficients);
   writeModel(
     { coefficients, embedding, lexiconIndexes: dataset.lexiconIndexes },
-    { fileName: 'areaModel.generated.js', exportName: 'AREA_MODEL' },
+    { fileName: 'areaModel.generated.js', exportName: 'AREA_MODEL_JSON' },
   );
 }
 
@@ -57,7 +57,7 @@ function buildUrgencyModel() {
   const examples = [...readAreaCorpus(), ...readUrgencyCorpus()];
   writeModel(
     serializeEmbedding(trainUrgencyModel(examples, createRandom(SEED))),
-    { fileName: 'urgencyModel.generated.js', exportName: 'URGENCY_MODEL' },
+    { fileName: 'urgencyModel.generated.js', exportName: 'URGENCY_MODEL_JSON' },
   );
 }
 

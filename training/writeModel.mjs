@@ -9,7 +9,10 @@ function roundNumber(_key, value) {
     : value;
 }
 
-/** Writes `model` as a module that exports it as `exportName`. JSON parses faster than an object literal. */
+/**
+ * Writes a module that exports `model` as the JSON string `exportName`. It parses faster than an object literal, and
+ * not before the first use.
+ */
 export function writeModel(model, { fileName, exportName }) {
   const escapedJson = JSON.stringify(model, roundNumber).replace(
     /['\\]/g,
@@ -19,7 +22,7 @@ export function writeModel(model, { fileName, exportName }) {
   writeFileSync(
     filePath,
     '// Written by `npm run classifier:train`. Do not edit.\n' +
-      `export const ${exportName} = JSON.parse('${escapedJson}');\n`,
+      `export const ${exportName} = '${escapedJson}';\n`,
   );
   console.log(`Wrote ${filePath}`);
 }

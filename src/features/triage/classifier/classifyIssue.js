@@ -1,10 +1,20 @@
 import { createEvidenceCollector, decideArea } from './areaClassifier.js';
-import { AREA_MODEL } from './areaModel.generated.js';
+import { AREA_MODEL_JSON } from './areaModel.generated.js';
 import { deserializeEmbedding } from './embedding/serialization.js';
 import { assessUrgency } from './urgency/assessUrgency.js';
 
-// Created on first use, so that the app starts without indexing the model.
-let collectEvidence = null;
+// Created on first use, so that the app starts without parsing the model.
+let classifyArea = null;
+
+function createAreaClassifier() {
+  const { coefficients, embedding, lexiconIndexes } =
+    JSON.parse(AREA_MODEL_JSON);
+  const collectEvidence = createEvidenceCollector({
+    embedding: deserializeEmbedding(embedding),
+    lexiconIndexes,
+  });
+  return text => decideArea(collectEvidence(text), coefficients);
+}
 
 /**
  * Sorts a description into a legal area and an urgency level, on the device.
@@ -15,12 +25,9 @@ let collectEvidence = null;
  *   `area` is null when the calibrated `confidence` in the most likely area is below 0.4.
  */
 export function classifyIssue(text, { now = Date.now() } = {}) {
-  collectEvidence ??= createEvidenceCollector({
-    embedding: deserializeEmbedding(AREA_MODEL.embedding),
-    lexiconIndexes: AREA_MODEL.lexiconIndexes,
-  });
+  classifyArea ??= createAreaClassifier();
   return {
-    ...decideArea(collectEvidence(text), AREA_MODEL.coefficients),
+    ...classifyArea(text),
     urgency: assessUrgency(text, { now }).urgency,
   };
 }

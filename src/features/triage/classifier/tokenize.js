@@ -8,6 +8,10 @@ export function normalizeText(text) {
   return foldText(text.replace(APOSTROPHES, ''));
 }
 
+export function splitWords(normalizedText) {
+  return normalizedText.match(WORD) ?? [];
+}
+
 export function tokenizeText(text) {
-  return normalizeText(text).match(WORD) ?? [];
+  return splitWords(normalizeText(text));
 }

@@ -1,10 +1,10 @@
 import { AREAS } from '../../../../config/areas';
-import { AREA_MODEL } from '../areaModel.generated';
+import { AREA_MODEL_JSON } from '../areaModel.generated';
 import { tokenizeText } from '../tokenize';
 import { createKeywordScorer } from './keywordScorer';
 
 const scoreKeywords = createKeywordScorer(
-  AREA_MODEL.lexiconIndexes,
+  JSON.parse(AREA_MODEL_JSON).lexiconIndexes,
   word => word === 'probable',
 );
 const scoreText = text => scoreKeywords(tokenizeText(text));

@@ -1,5 +1,5 @@
 import { deserializeEmbedding } from '../embedding/serialization.js';
-import { URGENCY_MODEL } from '../urgencyModel.generated.js';
+import { URGENCY_MODEL_JSON } from '../urgencyModel.generated.js';
 import { listCandidates } from './candidates.js';
 import { createCandidateScorer } from './candidateScorer.js';
 import { joinSentences } from './sentences.js';
@@ -25,7 +25,7 @@ function getThreshold(kind, textLength) {
 
 /** Returns `{ urgency, mention }` for each signal that the trained model finds, by descending logit. Takes the result of `applyRules`. */
 export function findModelSignals(ruleResult) {
-  model ??= deserializeEmbedding(URGENCY_MODEL);
+  model ??= deserializeEmbedding(JSON.parse(URGENCY_MODEL_JSON));
   const text = joinSentences(ruleResult.sentences);
   const scoreCandidate = createCandidateScorer(model, text);
   return listCandidates(ruleResult)

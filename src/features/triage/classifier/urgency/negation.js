@@ -1,7 +1,7 @@
 import { NEGATION_MARKER } from '../embedding/ngrams.js';
+import { splitWords } from '../tokenize.js';
 import { CLAUSE_BOUNDARY } from './sentences.js';
 
-const WORD = /[a-z0-9]+/g;
 const ENGLISH_NEGATOR =
   /^(?:no|not|never|nobody|nothing|neither|nor|(?:was|were|is|are|has|have|had|did|does)nt)$/;
 const TURKISH_NEGATOR =
@@ -11,7 +11,7 @@ const TURKISH_SCOPE_WORD_COUNT = 3;
 
 /** An English negator covers the words after it, and a Turkish one itself and the words before it. */
 function markClause(clause) {
-  const words = clause.match(WORD) ?? [];
+  const words = splitWords(clause);
   const negatedFlags = words.map(() => false);
   words.forEach((word, index) => {
     if (ENGLISH_NEGATOR.test(word)) {
